@@ -1,0 +1,23 @@
+import {Account} from '../accounts/account.entity.js';
+import {Message} from '../messages/message.entity.js';
+import {Correspondent} from '../sent-mail/correspondent.entity.js';
+import {SentMessage} from '../sent-mail/sent-message.entity.js';
+import {Settings} from '../settings/settings.entity.js';
+import {LabelWrite} from '../sync/label-write.entity.js';
+import {PendingRead} from '../sync/pending-read.entity.js';
+import {LabelChange} from '../triage/label-change.entity.js';
+import {PendingRelease} from '../triage/pending-release.entity.js';
+import {UsageEvent} from '../usage/usage-event.entity.js';
+
+export const ENTITIES = [
+  Account,
+  Correspondent,
+  LabelChange,
+  LabelWrite,
+  Message,
+  PendingRead,
+  PendingRelease,
+  SentMessage,
+  Settings,
+  UsageEvent,
+];
