@@ -1,0 +1,36 @@
+import {type DynamicModule, Module} from '@nestjs/common';
+import {APP_FILTER, APP_PIPE} from '@nestjs/core';
+import {TypeOrmModule} from '@nestjs/typeorm';
+import {LoggerModule} from 'nestjs-pino';
+
+import {ApiErrorFilter} from './common/api-error.filter.js';
+import {createLoggerOptions} from './common/logger.js';
+import {validationPipe} from './common/validation.pipe.js';
+import {Config} from './config/config.js';
+import {type AppOptions, ConfigModule} from './config/config.module.js';
+import {createDataSourceOptions} from './database/data-source-options.js';
+import {JobsModule} from './jobs/jobs.module.js';
+
+@Module({
+  imports: [
+    LoggerModule.forRootAsync({
+      inject: [Config],
+      useFactory: createLoggerOptions,
+    }),
+    TypeOrmModule.forRootAsync({
+      inject: [Config],
+      useFactory: (config: Config) =>
+        createDataSourceOptions(config.databaseUrl, config.databasePoolSize),
+    }),
+    JobsModule,
+  ],
+  providers: [
+    {provide: APP_FILTER, useClass: ApiErrorFilter},
+    {provide: APP_PIPE, useValue: validationPipe},
+  ],
+})
+export class AppModule {
+  static forRoot(options: AppOptions): DynamicModule {
+    return {module: AppModule, imports: [ConfigModule.forRoot(options)]};
+  }
+}

@@ -1,0 +1,100 @@
+import {z} from 'zod';
+
+import {PRODUCTION_PROVIDER_URLS, type ProviderUrls} from './provider-urls.js';
+
+const ENCRYPTION_KEY_BYTE_COUNT = 32;
+
+const requiredString = z.string().trim().min(1);
+const positiveInteger = z.coerce.number().int().positive();
+const commaSeparatedUrls = z
+  .string()
+  .transform(value => value.split(',').map(item => item.trim()))
+  .pipe(z.array(z.url()));
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: requiredString,
+    DATABASE_POOL_SIZE: positiveInteger.default(10),
+    HOST: requiredString.default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    PUBLIC_URL: z.url(),
+    PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+    JOB_CONCURRENCY: positiveInteger.default(50),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error', 'silent'])
+      .default('info'),
+    POLL_INTERVAL_SECONDS: positiveInteger.default(45),
+    PROVIDER_TIMEOUT_MS: positiveInteger.max(30_000).default(10_000),
+    APP_REDIRECT_URLS: commaSeparatedUrls.default(['stillpost://auth']),
+    TOKEN_ENCRYPTION_KEY: z
+      .base64()
+      .transform(value => Buffer.from(value, 'base64'))
+      .refine(
+        key => key.length === ENCRYPTION_KEY_BYTE_COUNT,
+        `Expected ${ENCRYPTION_KEY_BYTE_COUNT} bytes in base64`,
+      ),
+    GOOGLE_CLIENT_ID: requiredString,
+    GOOGLE_CLIENT_SECRET: requiredString,
+    GMAIL_PUBSUB_TOPIC: requiredString.optional(),
+    PUBSUB_SERVICE_ACCOUNT: z.email().optional(),
+  })
+  .refine(
+    values => !values.GMAIL_PUBSUB_TOPIC || values.PUBSUB_SERVICE_ACCOUNT,
+    {
+      path: ['PUBSUB_SERVICE_ACCOUNT'],
+      message: 'Required when GMAIL_PUBSUB_TOPIC is set',
+    },
+  );
+
+/** Validated settings of this process. The class is its injection token. */
+export abstract class Config {
+  databaseUrl: string;
+  databasePoolSize: number;
+  host: string;
+  port: number;
+  publicUrl: string;
+  processRole: 'all' | 'api' | 'worker';
+  jobConcurrency: number;
+  logLevel: string;
+  pollIntervalSeconds: number;
+  providerTimeoutMs: number;
+  providerUrls: ProviderUrls;
+  /** Browser origins that may call the API. The phone app needs none. */
+  corsOrigins: (string | RegExp)[];
+  appRedirectUrls: string[];
+  tokenEncryptionKey: Buffer;
+  googleClientId: string;
+  googleClientSecret: string;
+  gmailPubsubTopic: string | undefined;
+  pubsubServiceAccount: string | undefined;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(
+      `Invalid environment variables:\n${z.prettifyError(result.error)}`,
+    );
+  }
+  const values = result.data;
+  return {
+    databaseUrl: values.DATABASE_URL,
+    databasePoolSize: values.DATABASE_POOL_SIZE,
+    host: values.HOST,
+    port: values.PORT,
+    publicUrl: values.PUBLIC_URL,
+    processRole: values.PROCESS_ROLE,
+    jobConcurrency: values.JOB_CONCURRENCY,
+    logLevel: values.LOG_LEVEL,
+    pollIntervalSeconds: values.POLL_INTERVAL_SECONDS,
+    providerTimeoutMs: values.PROVIDER_TIMEOUT_MS,
+    providerUrls: PRODUCTION_PROVIDER_URLS,
+    corsOrigins: [],
+    appRedirectUrls: values.APP_REDIRECT_URLS,
+    tokenEncryptionKey: values.TOKEN_ENCRYPTION_KEY,
+    googleClientId: values.GOOGLE_CLIENT_ID,
+    googleClientSecret: values.GOOGLE_CLIENT_SECRET,
+    gmailPubsubTopic: values.GMAIL_PUBSUB_TOPIC,
+    pubsubServiceAccount: values.PUBSUB_SERVICE_ACCOUNT,
+  };
+}

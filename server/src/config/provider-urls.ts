@@ -1,0 +1,9 @@
+export const PRODUCTION_PROVIDER_URLS = {
+  googleAuthorization: 'https://accounts.google.com/o/oauth2/v2/auth',
+  googleToken: 'https://oauth2.googleapis.com/token',
+  googleRevocation: 'https://oauth2.googleapis.com/revoke',
+  googleCertificates: 'https://www.googleapis.com/oauth2/v1/certs',
+  gmail: 'https://gmail.googleapis.com/',
+};
+
+export type ProviderUrls = typeof PRODUCTION_PROVIDER_URLS;
