@@ -1,0 +1,111 @@
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import Button from 'src/components/buttons/Button';
+import IconButton from 'src/components/buttons/IconButton';
+import Touchable from 'src/components/buttons/Touchable';
+import {
+  type IconName,
+  MIN_TARGET_SIZE,
+  type Tone,
+  radii,
+  spacing,
+  useTheme,
+} from 'src/theme';
+
+import Icon from './Icon';
+import Text from './Text';
+
+type BannerProps = {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: {label: string; onPress: () => void; busy?: boolean};
+  /** Makes the whole banner a button. Not to be combined with `action` or `onDismiss`. */
+  onPress?: () => void;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+const Banner = ({
+  title,
+  description,
+  icon,
+  tone = 'warning',
+  action,
+  onPress,
+  onDismiss,
+  style,
+}: BannerProps) => {
+  const backgroundColor = useTheme().tones[tone].background;
+  const containerStyle = [styles.banner, {backgroundColor}, style];
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <View style={styles.text}>
+        <Text
+          variant={description ? 'subjectStrong' : 'secondary'}
+          style={description ? undefined : styles.compactTitle}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable onPress={onPress} style={containerStyle}>
+        {content}
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={containerStyle}>
+      {content}
+      {action && (
+        <Button
+          {...action}
+          small
+          variant={description ? 'raised' : 'text'}
+          style={description ? undefined : styles.flushControl}
+        />
+      )}
+      {onDismiss && (
+        <View style={styles.flushControl}>
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            size={18}
+            color="textSecondary"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default Banner;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: MIN_TARGET_SIZE,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.md,
+    borderRadius: radii.card,
+  },
+  text: {flex: 1, paddingVertical: spacing.md},
+  compactTitle: {fontWeight: '500'},
+  flushControl: {marginEnd: -spacing.md},
+});

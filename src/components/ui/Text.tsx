@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {type TextProps as NativeTextProps, StyleSheet} from 'react-native';
+import {Text as PaperText} from 'react-native-paper';
+
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+  useTheme,
+} from 'src/theme';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+  children: ReactNode;
+};
+
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  centered = false,
+  style,
+  ...textProps
+}: TextProps) => {
+  const {colors} = useTheme();
+
+  return (
+    <PaperText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        {color: colors[color]},
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+};
+
+export default Text;
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+});

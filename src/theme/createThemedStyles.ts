@@ -1,0 +1,18 @@
+import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
+
+import {type Theme, darkTheme, lightTheme} from './themes';
+import {useTheme} from './useTheme';
+
+type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
+
+/** Returns a hook for the current theme's styles. `buildStyles` runs once per theme, not per render. */
+export const createThemedStyles = <const Styles extends NamedStyles>(
+  buildStyles: (theme: Theme) => Styles,
+) => {
+  const lightStyles = buildStyles(lightTheme);
+  const darkStyles = buildStyles(darkTheme);
+
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+};

@@ -1,0 +1,17 @@
+import type {IconName} from './icons';
+
+export const INTRAYS = ['now', 'daily', 'weekly'] as const;
+
+export type Intray = (typeof INTRAYS)[number];
+
+export const INTRAY_NAMES = {
+  now: 'Now',
+  daily: 'Daily',
+  weekly: 'Weekly',
+} as const satisfies Record<Intray, string>;
+
+export const INTRAY_ICONS = {
+  now: 'flash',
+  daily: 'sunny',
+  weekly: 'calendar-clear',
+} as const satisfies Record<Intray, IconName>;

@@ -1,0 +1,50 @@
+import {MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+
+import type {Theme} from './themes';
+
+/** Sets every Material colour role, so that none of Paper's default palette remains. */
+export const createPaperTheme = ({isDark, colors}: Theme): MD3Theme => ({
+  ...(isDark ? MD3DarkTheme : MD3LightTheme),
+  colors: {
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    primaryContainer: colors.surface,
+    onPrimaryContainer: colors.text,
+    secondary: colors.accent,
+    onSecondary: colors.onPrimary,
+    secondaryContainer: colors.accentTint,
+    onSecondaryContainer: colors.accent,
+    tertiary: colors.weekly,
+    onTertiary: colors.onPrimary,
+    tertiaryContainer: colors.weeklyTint,
+    onTertiaryContainer: colors.weekly,
+    error: colors.error,
+    onError: colors.onPrimary,
+    errorContainer: colors.errorTint,
+    onErrorContainer: colors.error,
+    background: colors.background,
+    onBackground: colors.text,
+    surface: colors.background,
+    onSurface: colors.text,
+    surfaceVariant: colors.separator,
+    onSurfaceVariant: colors.textSecondary,
+    surfaceDisabled: colors.separator,
+    onSurfaceDisabled: colors.inputBorder,
+    outline: colors.inputBorder,
+    outlineVariant: colors.separator,
+    inverseSurface: colors.toast,
+    inverseOnSurface: colors.onToast,
+    inversePrimary: colors.toastAccent,
+    shadow: colors.scrim,
+    scrim: colors.scrim,
+    backdrop: colors.scrim,
+    elevation: {
+      level0: 'transparent',
+      level1: colors.elevated,
+      level2: colors.elevated,
+      level3: colors.elevated,
+      level4: colors.elevated,
+      level5: colors.elevated,
+    },
+  },
+});
