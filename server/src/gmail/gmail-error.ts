@@ -1,0 +1,32 @@
+export type GmailErrorCode =
+  | 'grantRevoked'
+  | 'rateLimited'
+  /** A 5xx status, a timeout or a network failure. The outcome of a write is unknown. */
+  | 'unavailable'
+  | 'notFound'
+  | 'invalidLabel'
+  | 'conflict'
+  | 'rejected';
+
+/** Has no `cause`: the errors of Google's clients contain tokens and mail text. */
+export class GmailError extends Error {
+  override readonly name = 'GmailError';
+
+  constructor(
+    readonly code: GmailErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Matches any `GmailError` when `codes` is empty. */
+export function isGmailError(
+  error: unknown,
+  ...codes: GmailErrorCode[]
+): error is GmailError {
+  return (
+    error instanceof GmailError &&
+    (codes.length === 0 || codes.includes(error.code))
+  );
+}
