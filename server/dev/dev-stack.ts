@@ -1,0 +1,83 @@
+import type {NestExpressApplication} from '@nestjs/platform-express';
+
+import type {Config} from '../src/config/config.js';
+import {type DevConfigOptions, createDevConfig} from './dev-config.js';
+import type {FakesOptions} from './fakes/create-fakes.js';
+import {GMAIL_TOPIC_NAME} from './fakes/gmail/fake-gmail.js';
+import {type RunningFakes, startFakes} from './fakes/start-fakes.js';
+import {type HttpListener, openHttpListener} from './http-listener.js';
+
+export interface DevStackOptions
+  extends FakesOptions, Omit<DevConfigOptions, 'apiUrl' | 'fakesUrl'> {
+  /** Defaults to loopback. */
+  host?: string;
+  /** Both ports default to free ones. */
+  apiPort?: number;
+  fakesPort?: number;
+}
+
+/** The real server and the provider fakes in one process, on one clock. */
+export class DevStack {
+  private runningApp: NestExpressApplication | null = null;
+
+  private constructor(
+    readonly fakes: RunningFakes,
+    readonly config: Config,
+    private readonly apiListener: HttpListener,
+  ) {}
+
+  /** The database must be migrated. */
+  static async start(options: DevStackOptions): Promise<DevStack> {
+    const apiListener = await openHttpListener(options.apiPort, options.host);
+    const fakes = await startFakes({...options, port: options.fakesPort});
+    fakes.pubSub.subscribe(
+      GMAIL_TOPIC_NAME,
+      `${apiListener.url}/webhooks/gmail`,
+    );
+    const config = createDevConfig({
+      ...options,
+      apiUrl: apiListener.url,
+      fakesUrl: fakes.url,
+    });
+    const stack = new DevStack(fakes, config, apiListener);
+    await stack.startApp();
+    return stack;
+  }
+
+  get apiUrl(): string {
+    return this.apiListener.url;
+  }
+
+  get isAppRunning(): boolean {
+    return this.runningApp !== null;
+  }
+
+  get app(): NestExpressApplication {
+    if (!this.runningApp) {
+      throw new Error('The app is stopped; call startApp first');
+    }
+    return this.runningApp;
+  }
+
+  async startApp(): Promise<void> {
+    // expo-server-sdk reads EXPO_BASE_URL at import, so the app is imported afterwards.
+    process.env.EXPO_BASE_URL ??= this.fakes.url;
+    const {createApp} = await import('../src/create-app.js');
+    const app = await createApp({config: this.config, clock: this.fakes.clock});
+    this.runningApp = await app.init();
+    this.apiListener.setHandler(app.getHttpAdapter().getInstance());
+  }
+
+  /** The fakes keep running, and the API's port stays reserved for `startApp`. */
+  async stopApp(): Promise<void> {
+    const app = this.runningApp;
+    this.runningApp = null;
+    this.apiListener.setHandler(null);
+    await app?.close();
+  }
+
+  async close(): Promise<void> {
+    await this.stopApp();
+    await Promise.all([this.apiListener.close(), this.fakes.close()]);
+  }
+}

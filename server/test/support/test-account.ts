@@ -1,0 +1,155 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+
+import {type ApiClient, requireSuccess} from '../../dev/api-client.js';
+import type {DevStack} from '../../dev/dev-stack.js';
+import type {ReceivedPush} from '../../dev/fakes/expo/fake-expo.js';
+import type {
+  FakeMailbox,
+  MessageInput,
+} from '../../dev/fakes/gmail/fake-mailbox.js';
+import type {
+  MailboxProfile,
+  MessageReference,
+} from '../../dev/fakes/gmail/mailbox-state.js';
+import {DEFAULT_SETUP, signIn} from '../../dev/sign-in.js';
+import {type IdleOptions, waitUntilIdle} from '../../dev/wait-for-work.js';
+import type {Intray} from '../../src/messages/intray.js';
+import type {MessageDto} from '../../src/messages/message.dto.js';
+import type {Settings} from '../../src/settings/settings.entity.js';
+
+export interface TestAccountOptions extends Partial<MailboxProfile> {
+  timezone?: string;
+  /** Overrides the defaults of Setup and Settings. */
+  settings?: Partial<Settings>;
+  /** Mail that the mailbox holds before sign-in. */
+  existingMessages?: MessageInput[];
+  skipSetup?: boolean;
+}
+
+export interface TestRuleInput {
+  conditions: {field: string; value?: string; negate?: boolean}[];
+  targetIntray: Intray;
+  name?: string;
+  matchMode?: 'all' | 'any';
+  enabled?: boolean;
+}
+
+export class TestAccount {
+  readonly pushToken = `ExponentPushToken[${randomUUID()}]`;
+  private createdRuleCount = 0;
+
+  private constructor(
+    private readonly stack: DevStack,
+    readonly id: string,
+    readonly api: ApiClient,
+    readonly mailbox: FakeMailbox,
+    private readonly timezone: string,
+  ) {}
+
+  /** Signs in to a new mailbox, completes Setup, registers a push token and waits for the import. */
+  static async create(
+    stack: DevStack,
+    options: TestAccountOptions,
+  ): Promise<TestAccount> {
+    const {
+      timezone = 'UTC',
+      settings,
+      existingMessages = [],
+      skipSetup,
+      ...profile
+    } = options;
+    const mailbox = stack.fakes.gmail.createMailbox({
+      emailAddress: `user-${randomBytes(4).toString('hex')}@mailbox.test`,
+      ...profile,
+    });
+    const oneHourAgo = new Date(stack.fakes.clock.now().getTime() - 3_600_000);
+    for (const message of existingMessages) {
+      await mailbox.deliverMessage({receivedAt: oneHourAgo, ...message});
+    }
+
+    const api = await signIn(stack, mailbox.emailAddress, timezone);
+    const {id} = await requireSuccess(api.get<{id: string}>('/account'));
+    const account = new TestAccount(stack, id, api, mailbox, timezone);
+    if (!skipSetup) {
+      await account.completeSetup(settings);
+      await account.waitUntilIdle();
+    }
+    return account;
+  }
+
+  get emailAddress(): string {
+    return this.mailbox.emailAddress;
+  }
+
+  /** Does not wait for the import. */
+  async completeSetup(settings: Partial<Settings> = {}): Promise<void> {
+    await requireSuccess(
+      this.api.post('/account/setup', {...DEFAULT_SETUP, ...settings}),
+    );
+    await requireSuccess(
+      this.api.patch('/settings', {pushToken: this.pushToken, ...settings}),
+    );
+  }
+
+  /** Grants access again and replaces the session of `api`. */
+  async reconnect(): Promise<void> {
+    const {sessionToken} = await signIn(
+      this.stack,
+      this.emailAddress,
+      this.timezone,
+    );
+    this.api.sessionToken = sessionToken;
+    await this.waitUntilIdle();
+  }
+
+  /** Also waits for the sync that the notification starts. `mailbox.deliverMessage` does not wait. */
+  async deliverMessage(input?: MessageInput): Promise<MessageReference> {
+    const message = await this.mailbox.deliverMessage(input);
+    await this.waitUntilIdle();
+    return message;
+  }
+
+  createTestRule({
+    conditions,
+    ...rule
+  }: TestRuleInput): Promise<{id: string; name: string}> {
+    this.createdRuleCount += 1;
+    return requireSuccess(
+      this.api.post<{id: string; name: string}>('/rules', {
+        id: randomUUID(),
+        name: `Rule ${this.createdRuleCount}`,
+        matchMode: 'all',
+        enabled: true,
+        conditions: conditions.map(condition => ({
+          value: '',
+          negate: false,
+          ...condition,
+        })),
+        ...rule,
+      }),
+    );
+  }
+
+  async sync(): Promise<void> {
+    await requireSuccess(this.api.post('/account/sync'));
+    await this.waitUntilIdle();
+  }
+
+  waitUntilIdle(options: Omit<IdleOptions, 'accountId'> = {}): Promise<void> {
+    return waitUntilIdle(this.stack, {...options, accountId: this.id});
+  }
+
+  /** The first page of an intray. */
+  async listMessages(intray: Intray): Promise<MessageDto[]> {
+    const {items} = await requireSuccess(
+      this.api.get<{items: MessageDto[]}>(
+        `/messages?intray=${intray}&limit=100`,
+      ),
+    );
+    return items;
+  }
+
+  getPushes(): ReceivedPush[] {
+    return this.stack.fakes.expo.getPushes(this.pushToken);
+  }
+}
