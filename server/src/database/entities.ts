@@ -1,5 +1,9 @@
 import {Account} from '../accounts/account.entity.js';
+import {Session} from '../auth/session.entity.js';
+import {ImportItem} from '../import/import-item.entity.js';
+import {ImportState} from '../import/import-state.entity.js';
 import {Message} from '../messages/message.entity.js';
+import {PushEntry} from '../push/push-entry.entity.js';
 import {Correspondent} from '../sent-mail/correspondent.entity.js';
 import {SentMessage} from '../sent-mail/sent-message.entity.js';
 import {Settings} from '../settings/settings.entity.js';
@@ -12,12 +16,16 @@ import {UsageEvent} from '../usage/usage-event.entity.js';
 export const ENTITIES = [
   Account,
   Correspondent,
+  ImportItem,
+  ImportState,
   LabelChange,
   LabelWrite,
   Message,
   PendingRead,
   PendingRelease,
+  PushEntry,
   SentMessage,
+  Session,
   Settings,
   UsageEvent,
 ];
