@@ -33,8 +33,12 @@ const environmentSchema = z
         key => key.length === ENCRYPTION_KEY_BYTE_COUNT,
         `Expected ${ENCRYPTION_KEY_BYTE_COUNT} bytes in base64`,
       ),
+    SIGN_IN_RATE_LIMIT: positiveInteger.default(30),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    METRICS_TOKEN: z.string().trim().min(16).optional(),
     GOOGLE_CLIENT_ID: requiredString,
     GOOGLE_CLIENT_SECRET: requiredString,
+    EXPO_ACCESS_TOKEN: requiredString.optional(),
     GMAIL_PUBSUB_TOPIC: requiredString.optional(),
     PUBSUB_SERVICE_ACCOUNT: z.email().optional(),
   })
@@ -63,8 +67,14 @@ export abstract class Config {
   corsOrigins: (string | RegExp)[];
   appRedirectUrls: string[];
   tokenEncryptionKey: Buffer;
+  /** Requests per minute to each sign-in route from one IP address. */
+  signInRateLimit: number;
+  /** Reverse proxies in front of the server whose X-Forwarded-For is trusted. */
+  trustedProxyCount: number;
+  metricsToken: string | undefined;
   googleClientId: string;
   googleClientSecret: string;
+  expoAccessToken: string | undefined;
   gmailPubsubTopic: string | undefined;
   pubsubServiceAccount: string | undefined;
 }
@@ -92,8 +102,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     corsOrigins: [],
     appRedirectUrls: values.APP_REDIRECT_URLS,
     tokenEncryptionKey: values.TOKEN_ENCRYPTION_KEY,
+    signInRateLimit: values.SIGN_IN_RATE_LIMIT,
+    trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+    metricsToken: values.METRICS_TOKEN,
     googleClientId: values.GOOGLE_CLIENT_ID,
     googleClientSecret: values.GOOGLE_CLIENT_SECRET,
+    expoAccessToken: values.EXPO_ACCESS_TOKEN,
     gmailPubsubTopic: values.GMAIL_PUBSUB_TOPIC,
     pubsubServiceAccount: values.PUBSUB_SERVICE_ACCOUNT,
   };

@@ -3,6 +3,7 @@ export const PRODUCTION_PROVIDER_URLS = {
   googleToken: 'https://oauth2.googleapis.com/token',
   googleRevocation: 'https://oauth2.googleapis.com/revoke',
   googleCertificates: 'https://www.googleapis.com/oauth2/v1/certs',
+  expo: 'https://exp.host',
   gmail: 'https://gmail.googleapis.com/',
 };
 

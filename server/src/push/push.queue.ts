@@ -1,0 +1,16 @@
+import type {Queue} from '../jobs/queue.js';
+
+export const PUSH_QUEUE: Queue = {
+  name: 'send-pushes',
+  isCoalesced: true,
+  maxConcurrency: 25,
+};
+
+/** Keeps a mass release from delaying Now pushes. */
+export const PUSH_PRIORITY = {default: 0, message: 1};
+
+export const RECEIPT_QUEUE: Queue = {
+  name: 'check-push-receipts',
+  isCoalesced: true,
+  maxConcurrency: 1,
+};

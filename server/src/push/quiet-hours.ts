@@ -1,0 +1,28 @@
+import {DateTime} from 'luxon';
+
+import type {Settings} from '../settings/settings.entity.js';
+
+export type QuietHours = Pick<
+  Settings,
+  'quietHoursEnabled' | 'quietHoursStart' | 'quietHoursEnd'
+> & {timezone: string};
+
+/** The start is inclusive and the end exclusive, so equal times select nothing. */
+export function isQuietTime(quietHours: QuietHours, now: Date): boolean {
+  const {
+    quietHoursEnabled,
+    quietHoursStart: start,
+    quietHoursEnd: end,
+    timezone,
+  } = quietHours;
+  if (!quietHoursEnabled) {
+    return false;
+  }
+  const localTime = DateTime.fromJSDate(now, {zone: timezone}).toFormat(
+    'HH:mm',
+  );
+  const crossesMidnight = start > end;
+  return crossesMidnight
+    ? localTime >= start || localTime < end
+    : localTime >= start && localTime < end;
+}
