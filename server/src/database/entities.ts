@@ -4,6 +4,7 @@ import {ImportItem} from '../import/import-item.entity.js';
 import {ImportState} from '../import/import-state.entity.js';
 import {Message} from '../messages/message.entity.js';
 import {PushEntry} from '../push/push-entry.entity.js';
+import {Rule} from '../rules/rule.entity.js';
 import {Correspondent} from '../sent-mail/correspondent.entity.js';
 import {SentMessage} from '../sent-mail/sent-message.entity.js';
 import {Settings} from '../settings/settings.entity.js';
@@ -24,6 +25,7 @@ export const ENTITIES = [
   PendingRead,
   PendingRelease,
   PushEntry,
+  Rule,
   SentMessage,
   Session,
   Settings,

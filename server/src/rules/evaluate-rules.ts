@@ -1,0 +1,109 @@
+import type {Message} from '../messages/message.entity.js';
+import type {Condition} from './condition.js';
+import {getAddressDomain, normalizeDomain} from './mail-domains.js';
+import {normalizeText} from './normalize-text.js';
+import type {Rule} from './rule.entity.js';
+
+export const MESSAGE_FACT_COLUMNS = [
+  'fromAddress',
+  'subject',
+  'receivedLabelIds',
+  'toMeOnly',
+  'threadIRepliedTo',
+  'senderIsPriorRecipient',
+  'containsSignInCode',
+] as const;
+
+/** Everything that a condition can read from a message. */
+export type MessageFacts = Pick<Message, (typeof MESSAGE_FACT_COLUMNS)[number]>;
+export type RuleCriteria = Pick<Rule, 'matchMode' | 'conditions'>;
+export type OrderedRule = RuleCriteria & Pick<Rule, 'position' | 'enabled'>;
+
+type NormalizedFacts = MessageFacts & {fromDomain: string};
+type Predicate = (facts: NormalizedFacts) => boolean;
+
+/** Returns the first enabled rule, by position, that matches `message`. */
+export function evaluateRules<T extends OrderedRule>(
+  rules: readonly T[],
+  message: MessageFacts,
+): T | undefined {
+  return compileRules(rules)(message);
+}
+
+/** `evaluateRules` for many messages: normalises each condition value once. */
+export function compileRules<T extends OrderedRule>(
+  rules: readonly T[],
+): (message: MessageFacts) => T | undefined {
+  const compiledRules = rules
+    .filter(rule => rule.enabled)
+    .sort((first, second) => first.position - second.position)
+    .map(rule => ({rule, predicate: compileCriteria(rule)}));
+  return message => {
+    const facts = normalizeFacts(message);
+    return compiledRules.find(({predicate}) => predicate(facts))?.rule;
+  };
+}
+
+/** Returns the messages that satisfy `criteria`, whatever other rules would do. */
+export function filterMatchingMessages<T extends MessageFacts>(
+  criteria: RuleCriteria,
+  messages: readonly T[],
+): T[] {
+  const predicate = compileCriteria(criteria);
+  return messages.filter(message => predicate(normalizeFacts(message)));
+}
+
+function normalizeFacts(message: MessageFacts): NormalizedFacts {
+  return {
+    fromAddress: normalizeAddress(message.fromAddress),
+    fromDomain: normalizeDomain(getAddressDomain(message.fromAddress)),
+    subject: normalizeText(message.subject),
+    receivedLabelIds: message.receivedLabelIds.map(normalizeText),
+    toMeOnly: message.toMeOnly,
+    threadIRepliedTo: message.threadIRepliedTo,
+    senderIsPriorRecipient: message.senderIsPriorRecipient,
+    containsSignInCode: message.containsSignInCode,
+  };
+}
+
+function normalizeAddress(address: string): string {
+  return normalizeText(address).replace(/(?<=@)[^@]+$/, normalizeDomain);
+}
+
+function compileCriteria({matchMode, conditions}: RuleCriteria): Predicate {
+  const predicates = conditions.map(compileCondition);
+  return matchMode === 'all'
+    ? facts => predicates.every(predicate => predicate(facts))
+    : facts => predicates.some(predicate => predicate(facts));
+}
+
+function compileCondition(condition: Condition): Predicate {
+  const predicate = compileComparison(condition);
+  return condition.negate ? facts => !predicate(facts) : predicate;
+}
+
+function compileComparison({field, value}: Condition): Predicate {
+  switch (field) {
+    case 'fromAddress': {
+      const address = normalizeAddress(value);
+      return facts => facts.fromAddress === address;
+    }
+    case 'fromDomain': {
+      const domain = normalizeDomain(value);
+      const subdomainSuffix = `.${domain}`;
+      return facts =>
+        facts.fromDomain === domain ||
+        facts.fromDomain.endsWith(subdomainSuffix);
+    }
+    case 'subjectContains': {
+      const text = normalizeText(value);
+      return facts => facts.subject.includes(text);
+    }
+    case 'hasGmailLabel': {
+      const labelId = normalizeText(value);
+      return facts => facts.receivedLabelIds.includes(labelId);
+    }
+    default:
+      return facts => facts[field];
+  }
+}
