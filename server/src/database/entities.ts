@@ -8,6 +8,7 @@ import {Rule} from '../rules/rule.entity.js';
 import {Correspondent} from '../sent-mail/correspondent.entity.js';
 import {SentMessage} from '../sent-mail/sent-message.entity.js';
 import {Settings} from '../settings/settings.entity.js';
+import {Subscription} from '../subscriptions/subscription.entity.js';
 import {LabelWrite} from '../sync/label-write.entity.js';
 import {PendingRead} from '../sync/pending-read.entity.js';
 import {LabelChange} from '../triage/label-change.entity.js';
@@ -29,5 +30,6 @@ export const ENTITIES = [
   SentMessage,
   Session,
   Settings,
+  Subscription,
   UsageEvent,
 ];

@@ -176,6 +176,33 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             WHERE "sentAt" IS NULL
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."rule_matchmode_enum" AS ENUM('all', 'any')
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."rule_targetintray_enum" AS ENUM('now', 'daily', 'weekly')
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."rule_origin_enum" AS ENUM('user', 'suggestion', 'correction')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rule" (
+                "accountId" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "name" text NOT NULL,
+                "matchMode" "public"."rule_matchmode_enum" NOT NULL,
+                "conditions" jsonb NOT NULL,
+                "targetIntray" "public"."rule_targetintray_enum" NOT NULL,
+                "position" integer NOT NULL,
+                "enabled" boolean NOT NULL,
+                "origin" "public"."rule_origin_enum" NOT NULL,
+                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_ae5f07cbeb8ec667de51c01cc05" PRIMARY KEY ("accountId", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "rule_name_index" ON "rule" ("accountId", "name")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "correspondent" (
                 "accountId" uuid NOT NULL,
                 "address" text NOT NULL,
@@ -324,6 +351,10 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_a82cabf001b8ebe56b7bd6984e2" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "rule"
+            ADD CONSTRAINT "FK_a73b5a52143f0b9f49d946684ed" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "correspondent"
             ADD CONSTRAINT "FK_e668bdabc06056c392a029b2890" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -381,6 +412,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "correspondent" DROP CONSTRAINT "FK_e668bdabc06056c392a029b2890"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "rule" DROP CONSTRAINT "FK_a73b5a52143f0b9f49d946684ed"
         `);
     await queryRunner.query(`
             ALTER TABLE "push_entry" DROP CONSTRAINT "FK_a82cabf001b8ebe56b7bd6984e2"
@@ -456,6 +490,21 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "correspondent"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."rule_name_index"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rule"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."rule_origin_enum"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."rule_targetintray_enum"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."rule_matchmode_enum"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."push_entry_unsent_index"
