@@ -5,12 +5,14 @@ import {createThemedStyles, radii, spacing} from 'src/theme';
 
 import Divider from './Divider';
 import SectionHeader from './SectionHeader';
+import Text from './Text';
 
 type SettingsGroupProps = PropsWithChildren<{
   title?: string;
+  footnote?: string | null;
 }>;
 
-const SettingsGroup = ({title, children}: SettingsGroupProps) => {
+const SettingsGroup = ({title, footnote, children}: SettingsGroupProps) => {
   const styles = useStyles();
 
   return (
@@ -28,6 +30,11 @@ const SettingsGroup = ({title, children}: SettingsGroupProps) => {
           )}
         </View>
       </View>
+      {footnote ? (
+        <Text variant="caption" color="textSecondary" style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
     </View>
   );
 };
@@ -42,5 +49,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   // The offset clips the divider above the first row.
   rows: {marginTop: -1},
+  footnote: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg},
   divider: {marginStart: 48, marginEnd: spacing.lg},
 }));

@@ -1,0 +1,10 @@
+const {getDefaultConfig} = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = ['src', 'assets', 'node_modules'].map(directoryName =>
+  path.join(__dirname, '..', directoryName),
+);
+
+module.exports = config;

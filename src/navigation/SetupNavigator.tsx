@@ -1,0 +1,15 @@
+import {createStackNavigator} from '@react-navigation/stack';
+
+import {STACK_SCREEN_OPTIONS} from './screenOptions';
+import SetupScheduleScreen from './screens/setup/SetupScheduleScreen';
+import type {SetupStackParamList} from './types';
+
+const Stack = createStackNavigator<SetupStackParamList>();
+
+const SetupNavigator = () => (
+  <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Screen name="SetupSchedule" component={SetupScheduleScreen} />
+  </Stack.Navigator>
+);
+
+export default SetupNavigator;

@@ -1,0 +1,13 @@
+import {useAccountRefresh} from 'src/hooks/account/useAccountRefresh';
+import {useForegroundSync} from 'src/hooks/account/useForegroundSync';
+import {useTimezoneSync} from 'src/hooks/settings/useTimezoneSync';
+
+/** Runs the background hooks in a leaf, so that they re-render no screen. */
+const SignedInEffects = () => {
+  useAccountRefresh();
+  useForegroundSync();
+  useTimezoneSync();
+  return null;
+};
+
+export default SignedInEffects;

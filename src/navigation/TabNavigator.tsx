@@ -1,0 +1,45 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useTheme} from 'src/theme';
+
+import TabBarBackground from './TabBarBackground';
+import TabIcon from './TabIcon';
+import SettingsScreen from './screens/settings/SettingsScreen';
+import type {TabParamList} from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TabNavigator = () => {
+  const {colors} = useTheme();
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+
+  return (
+    <Tab.Navigator
+      screenOptions={({route}) => ({
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAccessibilityLabel: route.name,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.tabBar, {height}],
+        tabBarBackground: () => <TabBarBackground />,
+        tabBarIcon: ({focused}) => (
+          <TabIcon tabName={route.name} focused={focused} />
+        ),
+      })}>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+};
+
+export default TabNavigator;
+
+const styles = StyleSheet.create({
+  tabBar: {position: 'absolute', elevation: 0},
+  label: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
+});

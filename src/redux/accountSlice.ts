@@ -1,0 +1,71 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+
+import {accountApi} from 'src/apis/accountApi';
+import type {Account, Settings} from 'src/apis/generatedApi';
+
+import {
+  reconnectRequired,
+  selectIsSessionRestored,
+  selectSessionToken,
+} from './sessionSlice';
+import {selectSettingsChanges} from './settingsChangesSlice';
+import type {RootState} from './store';
+
+export type AuthState =
+  'restoring' | 'signedOut' | 'loading' | 'setup' | 'reconnect' | 'signedIn';
+
+/** The server's latest responses, persisted so that a cold start works offline. */
+type AccountState = {
+  account: Account | null;
+  settings: Settings | null;
+};
+
+const initialState: AccountState = {account: null, settings: null};
+
+const {getAccount, getSettings, updateSettings} = accountApi.endpoints;
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(reconnectRequired, ({account}) => {
+        if (account) {
+          account.sortingState = 'reconnectRequired';
+        }
+      })
+      .addMatcher(getAccount.matchFulfilled, (state, action) => {
+        state.account = action.payload;
+      })
+      .addMatcher(getSettings.matchFulfilled, (state, action) => {
+        state.settings = action.payload;
+      })
+      .addMatcher(updateSettings.matchFulfilled, (state, action) => {
+        state.settings = action.payload;
+      }),
+});
+
+export const selectAccount = (state: RootState) => state.account.account;
+
+export const selectSavedSettings = (state: RootState) => state.account.settings;
+
+/** The saved settings with the changes that are still being saved applied. */
+export const selectSettings = createSelector(
+  [selectSavedSettings, selectSettingsChanges],
+  (settings, settingsChanges) =>
+    settings &&
+    settingsChanges.reduce<Settings>(
+      (merged, {changes}) => ({...merged, ...changes}),
+      settings,
+    ),
+);
+
+export const selectAuthState = (state: RootState): AuthState => {
+  const {account, settings} = state.account;
+  if (!selectIsSessionRestored(state)) return 'restoring';
+  if (!selectSessionToken(state)) return 'signedOut';
+  if (!account || !settings) return 'loading';
+  if (account.sortingState === 'reconnectRequired') return 'reconnect';
+  return account.setupCompleted ? 'signedIn' : 'setup';
+};

@@ -1,0 +1,28 @@
+import {type UnknownAction, combineReducers} from '@reduxjs/toolkit';
+
+import {baseApi} from 'src/apis/baseApi';
+
+import {accountSlice} from './accountSlice';
+import {connectionSlice} from './connectionSlice';
+import {sessionSlice, signedOut} from './sessionSlice';
+import {settingsChangesSlice} from './settingsChangesSlice';
+
+const combinedReducer = combineReducers({
+  [baseApi.reducerPath]: baseApi.reducer,
+  account: accountSlice.reducer,
+  connection: connectionSlice.reducer,
+  session: sessionSlice.reducer,
+  settingsChanges: settingsChangesSlice.reducer,
+});
+
+/** Resets slices at sign-out by default, so that a new one cannot leak mail. */
+export const rootReducer = (
+  state: ReturnType<typeof combinedReducer> | undefined,
+  action: UnknownAction,
+) => {
+  if (state && signedOut.match(action)) {
+    const {api, connection, session} = state;
+    return combinedReducer({api, connection, session}, action);
+  }
+  return combinedReducer(state, action);
+};

@@ -1,0 +1,52 @@
+import {accountApi} from 'src/apis/accountApi';
+import type {Account} from 'src/apis/generatedApi';
+import {requestAuthorization} from 'src/helpers/authorization';
+
+import {selectAccount} from './accountSlice';
+import {sessionNotFound, sessionStarted, signedOut} from './sessionSlice';
+import type {AppThunk} from './store';
+
+export const restoreSession =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {services}) => {
+    // An unreadable keychain entry is equivalent to an expired session.
+    const sessionToken = await services.secureStorage
+      .getItem('sessionToken')
+      .catch(() => null);
+    dispatch(sessionToken ? sessionStarted(sessionToken) : sessionNotFound());
+  };
+
+/** With `expectedAccount`, the server refuses any other Google account. */
+export const connectGmail =
+  (expectedAccount?: Account): AppThunk<Promise<'connected' | 'cancelled'>> =>
+  async (dispatch, getState, {config, services}) => {
+    const {signIn, getAccount} = accountApi.endpoints;
+    const authorization = await requestAuthorization({
+      apiUrl: config.apiUrl,
+      authSession: services.authSession,
+      loginHint: expectedAccount?.emailAddress,
+    });
+    if (!authorization) return 'cancelled';
+
+    const signInRequest = {
+      ...authorization,
+      timezone: services.locale.getTimezone(),
+      expectedAccountId: expectedAccount?.id,
+    };
+    const {sessionToken, accountId} = await dispatch(
+      signIn.initiate({signInRequest}, {track: false}),
+    ).unwrap();
+
+    // An expired session leaves its data behind, which another account must not inherit.
+    const previousAccount = selectAccount(getState());
+    if (previousAccount && previousAccount.id !== accountId) {
+      dispatch(signedOut());
+    }
+
+    await services.secureStorage.setItem('sessionToken', sessionToken);
+    dispatch(sessionStarted(sessionToken));
+    await dispatch(
+      getAccount.initiate(undefined, {forceRefetch: true, subscribe: false}),
+    );
+    return 'connected';
+  };

@@ -1,0 +1,64 @@
+import {
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+
+import {baseApi} from 'src/apis/baseApi';
+import type {AppConfig} from 'src/appConfig';
+import type {DeviceServices} from 'src/services/deviceServices';
+
+import {addListeners} from './listeners';
+import {persistConfig} from './persistence';
+import {rootReducer} from './rootReducer';
+import {restoreSession} from './sessionThunks';
+
+export type AppDependencies = {config: AppConfig; services: DeviceServices};
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  AppDependencies,
+  UnknownAction
+>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  AppDependencies,
+  UnknownAction
+>;
+export type AppStartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  AppDependencies
+>;
+export type AppStore = ReturnType<typeof createAppStore>;
+
+/** Creates the store, then restores the persisted state and the session. */
+export const createAppStore = (dependencies: AppDependencies) => {
+  const listenerMiddleware = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    AppDependencies
+  >({extra: dependencies});
+  addListeners(listenerMiddleware.startListening);
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        // These checks walk every cached message on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  persistStore(store, null, () => void store.dispatch(restoreSession()));
+  return store;
+};

@@ -1,0 +1,5 @@
+export type LocaleService = {
+  /** Returns the device's IANA timezone, such as "Europe/London". */
+  getTimezone: () => string;
+  uses24HourClock: () => boolean;
+};
