@@ -1,0 +1,10 @@
+import type {Routes} from '../routing';
+import {accountRoutes} from './account';
+import {authRoutes} from './auth';
+import {settingsRoutes} from './settings';
+
+export const routes: Routes = {
+  ...accountRoutes,
+  ...authRoutes,
+  ...settingsRoutes,
+};

@@ -1,0 +1,57 @@
+// `npm run dev:app`: serves the in-memory backend and starts Expo against it.
+import {createRequestListener} from '@remix-run/node-fetch-server';
+import {spawn} from 'node:child_process';
+import {createServer} from 'node:http';
+
+import {createBackend} from './createBackend';
+import {FAULT_KINDS} from './faults';
+
+const HOST = process.env.DEV_HOST ?? '127.0.0.1';
+const PORT = 4020;
+const API_URL = `http://${HOST}:${PORT}`;
+const FAULTS_PATH = '/control/faults';
+const CORS_HEADERS = new Map([
+  ['Access-Control-Allow-Origin', '*'],
+  ['Access-Control-Allow-Methods', '*'],
+  ['Access-Control-Allow-Headers', 'Authorization, *'],
+]);
+
+const backend = createBackend();
+
+const switchFault = (requestedKind: string | null) => {
+  const kind = FAULT_KINDS.find(candidate => candidate === requestedKind);
+  backend.clearFaults();
+  if (kind) {
+    backend.setFault(kind);
+  }
+  return Response.json({fault: kind ?? 'none'});
+};
+
+const requestListener = createRequestListener(request => {
+  const {pathname, searchParams} = new URL(request.url);
+  if (request.method === 'OPTIONS') return new Response(null, {status: 204});
+  if (request.method === 'POST' && pathname === FAULTS_PATH)
+    return switchFault(searchParams.get('kind'));
+  return backend.handleRequest(request);
+});
+
+const startExpo = () =>
+  spawn('expo', ['start', ...process.argv.slice(2), 'dev'], {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: API_URL,
+      EXPO_PUBLIC_FAKES_URL: API_URL,
+    },
+  }).on('exit', exitCode => process.exit(exitCode));
+
+createServer((request, response) => {
+  response.setHeaders(CORS_HEADERS);
+  requestListener(request, response);
+}).listen(PORT, HOST, () => {
+  console.log(`In-memory backend: ${API_URL}`);
+  console.log(
+    `Faults: curl -X POST '${API_URL}${FAULTS_PATH}?kind=<${FAULT_KINDS.join('|')}|none>'`,
+  );
+  startExpo();
+});

@@ -1,0 +1,10 @@
+import {TextInput} from 'react-native';
+
+import type {TimePickerProps} from 'src/services/timePicker';
+
+/** Tests pick a time with `fireEvent.changeText`. */
+const TestTimePicker = ({label, value, onChange}: TimePickerProps) => (
+  <TextInput aria-label={label} value={value} onChangeText={onChange} />
+);
+
+export default TestTimePicker;
