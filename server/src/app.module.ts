@@ -3,6 +3,8 @@ import {APP_FILTER, APP_PIPE} from '@nestjs/core';
 import {TypeOrmModule} from '@nestjs/typeorm';
 import {LoggerModule} from 'nestjs-pino';
 
+import {AccountsModule} from './accounts/accounts.module.js';
+import {AuthModule} from './auth/auth.module.js';
 import {ApiErrorFilter} from './common/api-error.filter.js';
 import {createLoggerOptions} from './common/logger.js';
 import {validationPipe} from './common/validation.pipe.js';
@@ -10,6 +12,11 @@ import {Config} from './config/config.js';
 import {type AppOptions, ConfigModule} from './config/config.module.js';
 import {createDataSourceOptions} from './database/data-source-options.js';
 import {JobsModule} from './jobs/jobs.module.js';
+import {MessagesModule} from './messages/messages.module.js';
+import {OperationsModule} from './operations/operations.module.js';
+import {PushModule} from './push/push.module.js';
+import {SettingsModule} from './settings/settings.module.js';
+import {WatchModule} from './watch/watch.module.js';
 
 @Module({
   imports: [
@@ -23,6 +30,13 @@ import {JobsModule} from './jobs/jobs.module.js';
         createDataSourceOptions(config.databaseUrl, config.databasePoolSize),
     }),
     JobsModule,
+    AccountsModule,
+    AuthModule,
+    MessagesModule,
+    OperationsModule,
+    SettingsModule,
+    WatchModule,
+    PushModule,
   ],
   providers: [
     {provide: APP_FILTER, useClass: ApiErrorFilter},

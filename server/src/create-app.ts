@@ -19,6 +19,7 @@ export async function createApp(
     },
   );
   app.useLogger(app.get(Logger));
+  app.set('trust proxy', options.config.trustedProxyCount);
   app.use(helmet());
   app.enableCors({origin: options.config.corsOrigins, maxAge: 3600});
   app.useBodyParser('json', {limit: '1mb'});

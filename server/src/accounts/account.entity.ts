@@ -52,12 +52,16 @@ export class Account {
   @Column('timestamptz', {nullable: true})
   lastSyncedAt: Date | null;
 
-  /** Null makes the poll due at once. */
+  /** When the scheduler last enqueued a sync, for the poll or for due work. */
   @Column('timestamptz', {nullable: true})
-  nextPollAt: Date | null;
+  lastScheduledAt: Date | null;
 
   @Column('timestamptz', {nullable: true})
   watchExpiresAt: Date | null;
+
+  /** Null until Setup is complete. */
+  @Column('timestamptz', {nullable: true})
+  nextWatchRenewalAt: Date | null;
 
   @Column('timestamptz')
   createdAt: Date;

@@ -17,3 +17,12 @@ export const CurrentAccount = createParamDecorator(
   (_data: unknown, context: ExecutionContext) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().account,
 );
+
+export function getBearerToken(request: Request): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+export const BearerToken = createParamDecorator(
+  (_data: unknown, context: ExecutionContext) =>
+    getBearerToken(context.switchToHttp().getRequest<Request>()),
+);

@@ -1,6 +1,7 @@
 import type {gmail_v1} from '@googleapis/gmail';
-import {chunk, compact} from 'es-toolkit';
+import {chunk} from 'es-toolkit';
 
+import {buildSearchQuery} from './build-search-query.js';
 import type {GmailTransport} from './gmail-transport.js';
 import type {
   GmailLabel,
@@ -15,12 +16,18 @@ import type {
   MessageReferencePage,
 } from './gmail.types.js';
 import {parseHistoryRecord} from './parse-history.js';
-import {parseMessageMetadata, parseMessageReference} from './parse-message.js';
+import {
+  getHeaderValues,
+  parseMessageMetadata,
+  parseMessageReference,
+} from './parse-message.js';
 import {requireField} from './require-field.js';
 
 const userId = 'me';
 const MAX_PAGE_SIZE = 500;
 const MAX_BATCH_MODIFY_SIZE = 1000;
+/** Larger messages use the upload endpoint, which accepts Gmail's full 35 MB. */
+const MAX_JSON_MESSAGE_BYTES = 3_500_000;
 const METADATA_HEADERS = ['From', 'To', 'Cc', 'Bcc', 'Subject'];
 
 /** One account's mailbox. Every method rejects with a `GmailError`. */
@@ -136,6 +143,60 @@ export class GmailClient {
     }
   }
 
+  /** Returns the MIME source. */
+  async getRawMessage(id: string): Promise<Buffer> {
+    const {raw} = await this.transport.sendRequest(
+      'messages.get.raw',
+      options => this.users.messages.get({userId, id, format: 'raw'}, options),
+    );
+    return Buffer.from(requireField(raw, 'message.raw'), 'base64url');
+  }
+
+  async getMessageHeader(
+    id: string,
+    headerName: string,
+  ): Promise<string | undefined> {
+    const message = await this.transport.sendRequest(
+      'messages.get.metadata',
+      options =>
+        this.users.messages.get(
+          {userId, id, format: 'metadata', metadataHeaders: [headerName]},
+          options,
+        ),
+    );
+    return getHeaderValues(message, headerName)[0];
+  }
+
+  /** Oldest first. Includes drafts and trashed messages. */
+  async listThreadMessages(threadId: string): Promise<MessageMetadata[]> {
+    const {messages = []} = await this.transport.sendRequest(
+      'threads.get.metadata',
+      options =>
+        this.users.threads.get(
+          {
+            userId,
+            id: threadId,
+            format: 'metadata',
+            metadataHeaders: METADATA_HEADERS,
+          },
+          options,
+        ),
+    );
+    return messages.map(parseMessageMetadata);
+  }
+
+  /** Not idempotent. `threadId` applies only up to `MAX_JSON_MESSAGE_BYTES`. */
+  async sendMessage(raw: Buffer, threadId?: string): Promise<MessageReference> {
+    const payload =
+      raw.length > MAX_JSON_MESSAGE_BYTES
+        ? {media: {mimeType: 'message/rfc822', body: raw}}
+        : {requestBody: {raw: raw.toString('base64url'), threadId}};
+    const message = await this.transport.sendRequest('messages.send', options =>
+      this.users.messages.send({userId, ...payload}, options),
+    );
+    return parseMessageReference(message);
+  }
+
   async listLabels(): Promise<GmailLabel[]> {
     const {labels = []} = await this.transport.sendRequest(
       'labels.list',
@@ -191,19 +252,6 @@ export class GmailClient {
   revokeGrant(): Promise<void> {
     return this.transport.revokeGrant();
   }
-}
-
-function buildSearchQuery({
-  query,
-  receivedAfter,
-  receivedBefore,
-}: MessageFilter): string | undefined {
-  const terms = compact([
-    query,
-    receivedAfter && `after:${Math.floor(receivedAfter.getTime() / 1000)}`,
-    receivedBefore && `before:${Math.ceil(receivedBefore.getTime() / 1000)}`,
-  ]);
-  return terms.length > 0 ? terms.join(' ') : undefined;
 }
 
 function parseLabel(label: gmail_v1.Schema$Label): GmailLabel {

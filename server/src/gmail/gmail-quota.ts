@@ -10,10 +10,13 @@ export const QUOTA_UNITS = {
   'labels.list': 1,
   'messages.batchModify': 50,
   'messages.get.metadata': 20,
+  'messages.get.raw': 60,
   'messages.list': 5,
   'messages.modify': 5,
+  'messages.send': 100,
   'sendAs.list': 1,
   stop: 50,
+  'threads.get.metadata': 40,
   watch: 100,
 } as const;
 

@@ -25,8 +25,9 @@ export interface MessageFilter {
   labelIds?: string[];
   /** Gmail search syntax. */
   query?: string;
+  /** Words that must all occur. Search operators in them have no effect. */
+  text?: string;
   receivedAfter?: Date;
-  receivedBefore?: Date;
   includeSpamTrash?: boolean;
 }
 

@@ -20,6 +20,11 @@ import {type MessageIntray, messageIntraySchema} from './intray.js';
 @Index('message_latest_release_index', ['accountId', 'intray'], {
   where: '"inLatestRelease"',
 })
+@Index('message_count_index', ['accountId', 'intray', 'unread', 'heldUntil'], {
+  where: 'NOT archived AND NOT trashed AND NOT unlisted',
+})
+@Index('message_search_index', {synchronize: false})
+@Index('message_retention_index', ['receivedAt'], {where: 'archived'})
 export class Message {
   @PrimaryColumn('uuid')
   @ForeignKey(() => Account, {onDelete: 'CASCADE'})
@@ -107,6 +112,10 @@ export class Message {
   @Column('boolean')
   trashed: boolean;
 
+  /** True for old inbox mail that only a Gmail search found. A move lists it. */
+  @Column('boolean', {default: false})
+  unlisted: boolean;
+
   @Column('timestamptz', {nullable: true})
   heldSince: Date | null;
 
@@ -122,4 +131,8 @@ export class Message {
   /** Incremented when the user adds or removes INBOX in Gmail. */
   @Column('integer')
   version: number;
+
+  /** When the row was created, or last changed by the user. */
+  @Column('timestamptz')
+  updatedAt: Date;
 }

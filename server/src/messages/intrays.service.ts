@@ -1,0 +1,88 @@
+import {Injectable} from '@nestjs/common';
+import {sumBy} from 'es-toolkit';
+import {DataSource} from 'typeorm';
+
+import type {Account} from '../accounts/account.entity.js';
+import {Clock} from '../config/clock.js';
+import {Settings} from '../settings/settings.entity.js';
+import {computeNextRelease} from '../triage/compute-next-release.js';
+import type {
+  IntraySummariesDto,
+  IntraySummaryDto,
+  ReleasedMessagesDto,
+} from './intray.dto.js';
+import type {MessageIntray, ScheduledIntray} from './intray.js';
+import {LISTED_MESSAGE, getReleasedSection} from './list-sections.js';
+import {Message} from './message.entity.js';
+
+type MessageCounts = Omit<IntraySummaryDto, 'nextReleaseAt'>;
+type CountRow = MessageCounts & {intray: MessageIntray};
+
+function sumCounts(rows: CountRow[], intrays: MessageIntray[]): MessageCounts {
+  const matchingRows = rows.filter(row => intrays.includes(row.intray));
+  return {
+    unreadCount: sumBy(matchingRows, row => row.unreadCount),
+    totalCount: sumBy(matchingRows, row => row.totalCount),
+    heldCount: sumBy(matchingRows, row => row.heldCount),
+  };
+}
+
+@Injectable()
+export class IntraysService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+  ) {}
+
+  async listIntrays(account: Account): Promise<IntraySummariesDto> {
+    const [settings, rows] = await Promise.all([
+      this.dataSource.manager.findOneByOrFail(Settings, {
+        accountId: account.id,
+      }),
+      this.countMessages(account.id),
+    ]);
+    const schedule = {...settings, timezone: account.timezone};
+    const summarizeIntray = (intray: ScheduledIntray): IntraySummaryDto => ({
+      ...sumCounts(rows, [intray]),
+      nextReleaseAt: computeNextRelease(
+        intray,
+        this.clock.now(),
+        schedule,
+      ).toISOString(),
+    });
+    return {
+      now: {...sumCounts(rows, ['now', 'unsorted']), nextReleaseAt: null},
+      daily: summarizeIntray('daily'),
+      weekly: summarizeIntray('weekly'),
+    };
+  }
+
+  async listReleasedMessages(
+    accountId: string,
+    intray: ScheduledIntray,
+  ): Promise<ReleasedMessagesDto> {
+    const messages = await this.dataSource.manager.find(Message, {
+      select: {id: true, version: true, unread: true},
+      where: {accountId, ...LISTED_MESSAGE, ...getReleasedSection(intray)},
+      order: {receivedAt: 'DESC'},
+    });
+    return {
+      items: messages.map(({id, version, unread}) => ({id, version, unread})),
+    };
+  }
+
+  private countMessages(accountId: string): Promise<CountRow[]> {
+    return this.dataSource
+      .createQueryBuilder(Message, 'message')
+      .select('message.intray', 'intray')
+      .addSelect('COUNT(*)::int', 'totalCount')
+      .addSelect('COUNT(message.heldUntil)::int', 'heldCount')
+      .addSelect(
+        'COUNT(*) FILTER (WHERE message.unread AND message.heldUntil IS NULL)::int',
+        'unreadCount',
+      )
+      .where({accountId, ...LISTED_MESSAGE})
+      .groupBy('message.intray')
+      .getRawMany<CountRow>();
+  }
+}

@@ -1,0 +1,98 @@
+import {Injectable} from '@nestjs/common';
+import {uniq} from 'es-toolkit';
+import {And, DataSource, IsNull, Like, Not} from 'typeorm';
+
+import {type ListCursor, formatCursor, parseCursor} from './list-cursor.js';
+import {
+  LISTED_MESSAGE,
+  type MessageCondition,
+  getSections,
+} from './list-sections.js';
+import type {MessageListQuery, MessagePageDto} from './message-list.dto.js';
+import {mapMessage} from './message.dto.js';
+import {Message} from './message.entity.js';
+import {normalizeSearchText} from './normalize-search-text.js';
+
+function createSearchCondition(query: string): MessageCondition {
+  const words = uniq(normalizeSearchText(query).split(' '));
+  const patterns = words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return {
+    trashed: false,
+    searchText: And(...patterns.map(pattern => Like(pattern))),
+  };
+}
+
+function createFilter(
+  accountId: string,
+  {query, held}: MessageListQuery,
+): MessageCondition {
+  return {
+    accountId,
+    ...(query ? createSearchCondition(query) : LISTED_MESSAGE),
+    ...(held !== undefined && {heldUntil: held ? Not(IsNull()) : IsNull()}),
+  };
+}
+
+@Injectable()
+export class MessagesService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  /** Fills the page section by section, so that each query can follow an index. */
+  async listMessages(
+    accountId: string,
+    request: MessageListQuery,
+  ): Promise<MessagePageDto> {
+    const {intray, limit} = request;
+    const cursor = request.cursor ? parseCursor(request.cursor) : undefined;
+    const filter = createFilter(accountId, request);
+    const sections = intray ? getSections(intray) : [{}];
+
+    // One row beyond `limit` shows that another page exists.
+    const rows: (Message & ListCursor)[] = [];
+    for (const [sectionIndex, section] of sections
+      .entries()
+      .drop(cursor?.sectionIndex ?? 0)) {
+      const sectionCursor =
+        sectionIndex === cursor?.sectionIndex ? cursor : undefined;
+      const messages = await this.findNewestMessages(
+        filter,
+        section,
+        sectionCursor,
+        limit + 1 - rows.length,
+      );
+      rows.push(
+        ...messages.map(message => Object.assign(message, {sectionIndex})),
+      );
+      if (rows.length > limit) {
+        break;
+      }
+    }
+
+    const lastRow = rows[limit - 1];
+    return {
+      items: rows.slice(0, limit).map(mapMessage),
+      nextCursor: lastRow && rows.length > limit ? formatCursor(lastRow) : null,
+    };
+  }
+
+  private findNewestMessages(
+    filter: MessageCondition,
+    section: MessageCondition,
+    cursor: ListCursor | undefined,
+    rowCount: number,
+  ): Promise<Message[]> {
+    const query = this.dataSource
+      .createQueryBuilder(Message, 'message')
+      .where(filter)
+      .andWhere(section)
+      .orderBy({'message.receivedAt': 'DESC', 'message.id': 'DESC'})
+      .limit(rowCount);
+    if (cursor) {
+      query.andWhere(
+        '(message.receivedAt, message.id) < (:receivedAt, :id)',
+        cursor,
+      );
+    }
+    return query.getMany();
+  }
+}
