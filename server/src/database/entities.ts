@@ -5,6 +5,7 @@ import {ImportState} from '../import/import-state.entity.js';
 import {Message} from '../messages/message.entity.js';
 import {PushEntry} from '../push/push-entry.entity.js';
 import {Rule} from '../rules/rule.entity.js';
+import {SendAttempt} from '../send/send-attempt.entity.js';
 import {Correspondent} from '../sent-mail/correspondent.entity.js';
 import {SentMessage} from '../sent-mail/sent-message.entity.js';
 import {Settings} from '../settings/settings.entity.js';
@@ -27,6 +28,7 @@ export const ENTITIES = [
   PendingRelease,
   PushEntry,
   Rule,
+  SendAttempt,
   SentMessage,
   Session,
   Settings,

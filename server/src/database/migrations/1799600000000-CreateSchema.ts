@@ -19,7 +19,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "triageLabelIds" jsonb,
                 "syncFencingToken" integer NOT NULL DEFAULT '0',
                 "lastSyncedAt" TIMESTAMP WITH TIME ZONE,
-                "nextPollAt" TIMESTAMP WITH TIME ZONE,
+                "lastScheduledAt" TIMESTAMP WITH TIME ZONE,
                 "watchExpiresAt" TIMESTAMP WITH TIME ZONE,
                 "nextWatchRenewalAt" TIMESTAMP WITH TIME ZONE,
                 "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
@@ -75,7 +75,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "accountId" uuid NOT NULL,
                 "listingSource" "public"."import_state_listingsource_enum",
                 "pageToken" text,
-                "totalCount" integer NOT NULL DEFAULT '0',
+                "listedCount" integer NOT NULL DEFAULT '0',
                 "importedCount" integer NOT NULL DEFAULT '0',
                 "quotaCharges" jsonb NOT NULL,
                 "resumeAt" TIMESTAMP WITH TIME ZONE,
@@ -123,8 +123,13 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "inLatestRelease" boolean NOT NULL,
                 "gmailLabelIds" text array NOT NULL,
                 "version" integer NOT NULL,
+                "updatedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 CONSTRAINT "PK_c06d1864bd6c33b70a215654835" PRIMARY KEY ("accountId", "id")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "message_retention_index" ON "message" ("receivedAt")
+            WHERE archived
         `);
     await queryRunner.query(`
             CREATE INDEX "message_count_index" ON "message" ("accountId", "intray", "unread", "heldUntil")
@@ -213,6 +218,21 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "send_attempt" (
+                "accountId" uuid NOT NULL,
+                "idempotencyKey" text NOT NULL,
+                "sendId" uuid NOT NULL,
+                "requestHash" text NOT NULL,
+                "startedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "sentMessage" jsonb,
+                "checkedMessageIds" text array NOT NULL,
+                CONSTRAINT "PK_d71fc1d8e2191526248d291f0c9" PRIMARY KEY ("accountId", "idempotencyKey")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "send_attempt_started_at_index" ON "send_attempt" ("startedAt")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "sent_message" (
                 "accountId" uuid NOT NULL,
                 "id" text NOT NULL,
@@ -246,6 +266,19 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE UNIQUE INDEX "settings_push_token_index" ON "settings" ("pushToken")
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."subscription_status_enum" AS ENUM('active', 'expired')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "subscription" (
+                "accountId" uuid NOT NULL,
+                "status" "public"."subscription_status_enum" NOT NULL,
+                "storeProductId" text NOT NULL,
+                "expiresAt" TIMESTAMP WITH TIME ZONE,
+                "lastVerifiedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_8e111baa45a259873197531d38b" PRIMARY KEY ("accountId")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "label_write" (
@@ -359,12 +392,20 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e668bdabc06056c392a029b2890" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "send_attempt"
+            ADD CONSTRAINT "FK_b36f3be7f11efaf76367dc481ec" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "sent_message"
             ADD CONSTRAINT "FK_7dbe19b4de86ee415d0003a43f9" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "settings"
             ADD CONSTRAINT "FK_283179253797278d726b8237598" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "subscription"
+            ADD CONSTRAINT "FK_8e111baa45a259873197531d38b" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "label_write"
@@ -405,10 +446,16 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ALTER TABLE "label_write" DROP CONSTRAINT "FK_2e5fe1579990c0ce61e144a083d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "subscription" DROP CONSTRAINT "FK_8e111baa45a259873197531d38b"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "settings" DROP CONSTRAINT "FK_283179253797278d726b8237598"
         `);
     await queryRunner.query(`
             ALTER TABLE "sent_message" DROP CONSTRAINT "FK_7dbe19b4de86ee415d0003a43f9"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "send_attempt" DROP CONSTRAINT "FK_b36f3be7f11efaf76367dc481ec"
         `);
     await queryRunner.query(`
             ALTER TABLE "correspondent" DROP CONSTRAINT "FK_e668bdabc06056c392a029b2890"
@@ -474,6 +521,12 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             DROP TABLE "label_write"
         `);
     await queryRunner.query(`
+            DROP TABLE "subscription"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."subscription_status_enum"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."settings_push_token_index"
         `);
     await queryRunner.query(`
@@ -487,6 +540,12 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "sent_message"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."send_attempt_started_at_index"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "send_attempt"
         `);
     await queryRunner.query(`
             DROP TABLE "correspondent"
@@ -535,6 +594,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."message_count_index"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."message_retention_index"
         `);
     await queryRunner.query(`
             DROP TABLE "message"
