@@ -1,0 +1,579 @@
+import {baseApi as api} from './baseApi';
+
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({url: `/account`}),
+    }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({url: `/account`, method: 'DELETE'}),
+    }),
+    completeSetup: build.mutation<
+      CompleteSetupApiResponse,
+      CompleteSetupApiArg
+    >({
+      query: queryArg => ({
+        url: `/account/setup`,
+        method: 'POST',
+        body: queryArg.setupRequest,
+      }),
+    }),
+    syncAccount: build.mutation<SyncAccountApiResponse, SyncAccountApiArg>({
+      query: () => ({url: `/account/sync`, method: 'POST'}),
+    }),
+    removeLabels: build.mutation<RemoveLabelsApiResponse, RemoveLabelsApiArg>({
+      query: () => ({url: `/account/labels`, method: 'DELETE'}),
+    }),
+    resumeSorting: build.mutation<
+      ResumeSortingApiResponse,
+      ResumeSortingApiArg
+    >({
+      query: () => ({url: `/account/sorting`, method: 'POST'}),
+    }),
+    updateMessage: build.mutation<
+      UpdateMessageApiResponse,
+      UpdateMessageApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.updateMessageRequest,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getMessage: build.query<GetMessageApiResponse, GetMessageApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMessages: build.mutation<
+      UpdateMessagesApiResponse,
+      UpdateMessagesApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/batch`,
+        method: 'POST',
+        body: queryArg.updateMessagesRequest,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    releaseIntray: build.mutation<
+      ReleaseIntrayApiResponse,
+      ReleaseIntrayApiArg
+    >({
+      query: queryArg => ({
+        url: `/intrays/${encodeURIComponent(String(queryArg.intray))}/release`,
+        method: 'POST',
+      }),
+    }),
+    getSettings: build.query<GetSettingsApiResponse, GetSettingsApiArg>({
+      query: () => ({url: `/settings`}),
+    }),
+    updateSettings: build.mutation<
+      UpdateSettingsApiResponse,
+      UpdateSettingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/settings`,
+        method: 'PATCH',
+        body: queryArg.settingsChanges,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: queryArg => ({
+        url: `/auth/google`,
+        method: 'POST',
+        body: queryArg.signInRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({url: `/auth/revoke`, method: 'POST'}),
+    }),
+    listIntrays: build.query<ListIntraysApiResponse, ListIntraysApiArg>({
+      query: () => ({url: `/intrays`}),
+    }),
+    listReleasedMessages: build.query<
+      ListReleasedMessagesApiResponse,
+      ListReleasedMessagesApiArg
+    >({
+      query: queryArg => ({
+        url: `/intrays/${encodeURIComponent(String(queryArg.intray))}/released`,
+      }),
+    }),
+    searchGmail: build.query<SearchGmailApiResponse, SearchGmailApiArg>({
+      query: queryArg => ({
+        url: `/gmail/messages`,
+        params: {
+          query: queryArg.query,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listGmailLabels: build.query<
+      ListGmailLabelsApiResponse,
+      ListGmailLabelsApiArg
+    >({
+      query: () => ({url: `/gmail/labels`}),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: queryArg => ({
+        url: `/messages`,
+        params: {
+          intray: queryArg.intray,
+          query: queryArg.query,
+          held: queryArg.held,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getMessageContent: build.query<
+      GetMessageContentApiResponse,
+      GetMessageContentApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.id))}/content`,
+      }),
+    }),
+    getConversation: build.query<
+      GetConversationApiResponse,
+      GetConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.id))}/conversation`,
+      }),
+    }),
+    downloadAttachment: build.query<
+      DownloadAttachmentApiResponse,
+      DownloadAttachmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.id))}/attachments/${encodeURIComponent(String(queryArg.index))}`,
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: queryArg => ({
+        url: `/send`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getSendStatus: build.query<GetSendStatusApiResponse, GetSendStatusApiArg>({
+      query: queryArg => ({
+        url: `/send/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+      }),
+    }),
+    listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+      query: () => ({url: `/contacts`}),
+    }),
+  }),
+  overrideExisting: false,
+});
+export {injectedRtkApi as generatedApi};
+export type GetAccountApiResponse = /** status 200  */ Account;
+export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type CompleteSetupApiResponse = /** status 200  */ Account;
+export type CompleteSetupApiArg = {
+  setupRequest: SetupRequest;
+};
+export type SyncAccountApiResponse = /** status 200  */ Account;
+export type SyncAccountApiArg = void;
+export type RemoveLabelsApiResponse = /** status 200  */ Account;
+export type RemoveLabelsApiArg = void;
+export type ResumeSortingApiResponse = /** status 200  */ Account;
+export type ResumeSortingApiArg = void;
+export type UpdateMessageApiResponse = /** status 200  */ Message;
+export type UpdateMessageApiArg = {
+  id: string;
+  /** A repeated request with the same key takes effect once. */
+  'Idempotency-Key'?: string;
+  updateMessageRequest: UpdateMessageRequest;
+};
+export type GetMessageApiResponse = /** status 200  */ MessageDetail;
+export type GetMessageApiArg = {
+  id: string;
+};
+export type UpdateMessagesApiResponse = /** status 200  */ UpdatedMessages;
+export type UpdateMessagesApiArg = {
+  /** A repeated request with the same key takes effect once. */
+  'Idempotency-Key'?: string;
+  updateMessagesRequest: UpdateMessagesRequest;
+};
+export type ReleaseIntrayApiResponse = unknown;
+export type ReleaseIntrayApiArg = {
+  intray: ScheduledIntray;
+};
+export type GetSettingsApiResponse = /** status 200  */ Settings;
+export type GetSettingsApiArg = void;
+export type UpdateSettingsApiResponse = /** status 200  */ Settings;
+export type UpdateSettingsApiArg = {
+  settingsChanges: SettingsChanges;
+};
+export type SignInApiResponse = /** status 200  */ Session;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListIntraysApiResponse = /** status 200  */ IntraySummaries;
+export type ListIntraysApiArg = void;
+export type ListReleasedMessagesApiResponse =
+  /** status 200  */ ReleasedMessages;
+export type ListReleasedMessagesApiArg = {
+  intray: ScheduledIntray;
+};
+export type SearchGmailApiResponse = /** status 200  */ MessagePage;
+export type SearchGmailApiArg = {
+  query: string;
+  cursor?: string;
+};
+export type ListGmailLabelsApiResponse = /** status 200  */ GmailLabelList;
+export type ListGmailLabelsApiArg = void;
+export type ListMessagesApiResponse = /** status 200  */ MessagePage;
+export type ListMessagesApiArg = {
+  intray?: Intray;
+  /** Words that must all occur in the sender, subject or snippet. Includes archived mail. */
+  query?: string;
+  held?: boolean;
+  cursor?: string;
+  limit?: number;
+};
+export type GetMessageContentApiResponse = /** status 200  */ MessageContent;
+export type GetMessageContentApiArg = {
+  id: string;
+};
+export type GetConversationApiResponse = /** status 200  */ Conversation;
+export type GetConversationApiArg = {
+  id: string;
+};
+export type DownloadAttachmentApiResponse = /** status 200  */ Blob;
+export type DownloadAttachmentApiArg = {
+  id: string;
+  index: number;
+};
+export type SendMessageApiResponse = /** status 201  */ SendResult;
+export type SendMessageApiArg = {
+  /** A repeated request with the same key takes effect once. */
+  'Idempotency-Key'?: string;
+  body: SendRequest;
+};
+export type GetSendStatusApiResponse = /** status 200  */ SendStatus;
+export type GetSendStatusApiArg = {
+  idempotencyKey: string;
+};
+export type ListContactsApiResponse = /** status 200  */ ContactList;
+export type ListContactsApiArg = void;
+export type SortingState =
+  'noRules' | 'active' | 'paused' | 'off' | 'reconnectRequired';
+export type Entitlement = {
+  status: 'none' | 'trial' | 'active' | 'expired';
+  endsAt: string | null;
+  remainingDayCount: number | null;
+};
+export type ImportProgress = {
+  importedCount: number;
+  /** Includes sent mail, and grows until the mailbox is fully listed. */
+  totalCount: number;
+  isComplete: boolean;
+};
+export type Account = {
+  id: string;
+  emailAddress: string;
+  displayName: string;
+  aliasAddresses: string[];
+  timezone: string;
+  setupCompleted: boolean;
+  sortingState: SortingState;
+  entitlement: Entitlement;
+  importProgress: ImportProgress | null;
+  lastSyncedAt: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fieldErrors?: {
+    [key: string]: string;
+  };
+};
+export type Intray = 'now' | 'daily' | 'weekly';
+export type SetupRequest = {
+  dailyReleaseTime: string;
+  extraDailyReleaseTimes?: string[];
+  weeklyReleaseDay: number;
+  weeklyReleaseTime: string;
+  unmatchedIntray: Intray;
+};
+export type MessageIntray = 'now' | 'daily' | 'weekly' | 'unsorted';
+export type MessageSection = 'paused' | 'released' | 'held' | 'earlier';
+export type Message = {
+  id: string;
+  threadId: string;
+  fromName: string;
+  fromAddress: string;
+  subject: string;
+  snippet: string;
+  receivedAt: string;
+  unread: boolean;
+  intray: MessageIntray;
+  placedByRuleId: string | null;
+  placedByRuleName: string | null;
+  /** True when the user chose the intray. */
+  moved: boolean;
+  heldUntil: string | null;
+  /** Also true for trash and spam. */
+  archived: boolean;
+  version: number;
+  section: MessageSection;
+};
+export type UpdateMessageRequest = {
+  /** Moves and unarchives the message. */
+  intray?: MessageIntray;
+  /** With `intray`, undoes a move: the section that the message left. */
+  section?: MessageSection;
+  archived?: boolean;
+  unread?: boolean;
+  /** The change is ignored unless the message has this version. */
+  version?: number;
+};
+export type MailAddress = {
+  name: string;
+  address: string;
+};
+export type Attachment = {
+  index: number;
+  /** Never contains a path separator. */
+  fileName: string;
+  mimeType: string;
+  byteCount: number;
+};
+export type MessageDetail = {
+  id: string;
+  threadId: string;
+  fromName: string;
+  fromAddress: string;
+  subject: string;
+  snippet: string;
+  receivedAt: string;
+  unread: boolean;
+  intray: MessageIntray;
+  placedByRuleId: string | null;
+  placedByRuleName: string | null;
+  /** True when the user chose the intray. */
+  moved: boolean;
+  heldUntil: string | null;
+  /** Also true for trash and spam. */
+  archived: boolean;
+  version: number;
+  section: MessageSection;
+  from: MailAddress;
+  to: MailAddress[];
+  cc: MailAddress[];
+  /** Sanitised, with inline images embedded. Remote images have `data-remote-src` instead of `src`. Null above the limit of 5 MB. */
+  html: string | null;
+  hasRemoteImages: boolean;
+  /** True when `html` sets a background, so its text colours must be kept. */
+  hasBackground: boolean;
+  /** The plain text that a reply quotes. */
+  text: string;
+  replyToAddresses: string[];
+  /** The recipients that "reply all" adds. */
+  replyAllCcAddresses: string[];
+  attachments: Attachment[];
+  /** The message in Gmail's web interface. */
+  webUrl: string;
+};
+export type UpdatedMessages = {
+  items: Message[];
+};
+export type MessageChanges = {
+  /** Moves and unarchives the message. */
+  intray?: MessageIntray;
+  /** With `intray`, undoes a move: the section that the message left. */
+  section?: MessageSection;
+  archived?: boolean;
+  unread?: boolean;
+};
+export type UpdateMessagesRequest = {
+  messages: {
+    id: string;
+    /** The change is ignored unless the message has this version. */
+    version?: number;
+  }[];
+  changes: MessageChanges;
+};
+export type ScheduledIntray = 'daily' | 'weekly';
+export type Settings = {
+  dailyReleaseTime: string;
+  extraDailyReleaseTimes: string[];
+  weeklyReleaseDay: number;
+  weeklyReleaseTime: string;
+  unmatchedIntray: Intray;
+  timezone: string;
+  pushEnabled: boolean;
+  pushToken: string | null;
+  hidePushContent: boolean;
+  quietHoursEnabled: boolean;
+  quietHoursStart: string;
+  quietHoursEnd: string;
+};
+export type SettingsChanges = {
+  dailyReleaseTime?: string;
+  extraDailyReleaseTimes?: string[];
+  weeklyReleaseDay?: number;
+  weeklyReleaseTime?: string;
+  unmatchedIntray?: Intray;
+  timezone?: string;
+  pushEnabled?: boolean;
+  pushToken?: string | null;
+  hidePushContent?: boolean;
+  quietHoursEnabled?: boolean;
+  quietHoursStart?: string;
+  quietHoursEnd?: string;
+};
+export type Session = {
+  sessionToken: string;
+  accountId: string;
+};
+export type SignInRequest = {
+  code: string;
+  codeVerifier: string;
+  /** The initial timezone of a new account. */
+  timezone: string;
+  /** Refuses any other Google account. A bearer token implies it. */
+  expectedAccountId?: string;
+};
+export type IntraySummary = {
+  /** Unread mail that is not held: the badge. */
+  unreadCount: number;
+  /** All listed mail, held mail included. */
+  totalCount: number;
+  heldCount: number;
+  /** Null for Now. */
+  nextReleaseAt: string | null;
+};
+export type IntraySummaries = {
+  now: IntraySummary;
+  daily: IntraySummary;
+  weekly: IntraySummary;
+};
+export type ReleasedMessages = {
+  items: {
+    id: string;
+    version: number;
+    unread: boolean;
+  }[];
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type GmailLabel = {
+  id: string;
+  name: string;
+};
+export type GmailLabelList = {
+  items: GmailLabel[];
+};
+export type MessageContent = {
+  from: MailAddress;
+  to: MailAddress[];
+  cc: MailAddress[];
+  /** Sanitised, with inline images embedded. Remote images have `data-remote-src` instead of `src`. Null above the limit of 5 MB. */
+  html: string | null;
+  hasRemoteImages: boolean;
+  /** True when `html` sets a background, so its text colours must be kept. */
+  hasBackground: boolean;
+  /** The plain text that a reply quotes. */
+  text: string;
+  replyToAddresses: string[];
+  /** The recipients that "reply all" adds. */
+  replyAllCcAddresses: string[];
+  attachments: Attachment[];
+  /** The message in Gmail's web interface. */
+  webUrl: string;
+};
+export type EarlierMessage = {
+  id: string;
+  from: MailAddress;
+  isFromUser: boolean;
+  snippet: string;
+  receivedAt: string;
+};
+export type Conversation = {
+  /** Oldest first. */
+  items: EarlierMessage[];
+};
+export type SendResult = {
+  id: string;
+  threadId: string;
+};
+export type SendRequest = {
+  /** Addresses, each bare or as `Name <address>`. */
+  to: string[];
+  /** Addresses, each bare or as `Name <address>`. */
+  cc?: string[];
+  subject: string;
+  /** Plain text. The server appends the quoted or forwarded message. */
+  body: string;
+  replyToMessageId?: string;
+  forwardMessageId?: string;
+};
+export type SendStatus = {
+  /** `unconfirmed`: Gmail gave no answer, and the message is not in SENT yet. */
+  status: 'sent' | 'unconfirmed' | 'notSent';
+};
+export type ContactList = {
+  items: MailAddress[];
+};
+export const {
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useCompleteSetupMutation,
+  useSyncAccountMutation,
+  useRemoveLabelsMutation,
+  useResumeSortingMutation,
+  useUpdateMessageMutation,
+  useGetMessageQuery,
+  useLazyGetMessageQuery,
+  useUpdateMessagesMutation,
+  useReleaseIntrayMutation,
+  useGetSettingsQuery,
+  useLazyGetSettingsQuery,
+  useUpdateSettingsMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useListIntraysQuery,
+  useLazyListIntraysQuery,
+  useListReleasedMessagesQuery,
+  useLazyListReleasedMessagesQuery,
+  useSearchGmailQuery,
+  useLazySearchGmailQuery,
+  useListGmailLabelsQuery,
+  useLazyListGmailLabelsQuery,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useGetMessageContentQuery,
+  useLazyGetMessageContentQuery,
+  useGetConversationQuery,
+  useLazyGetConversationQuery,
+  useDownloadAttachmentQuery,
+  useLazyDownloadAttachmentQuery,
+  useSendMessageMutation,
+  useGetSendStatusQuery,
+  useLazyGetSendStatusQuery,
+  useListContactsQuery,
+  useLazyListContactsQuery,
+} = injectedRtkApi;
