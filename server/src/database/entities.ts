@@ -14,6 +14,7 @@ import {LabelWrite} from '../sync/label-write.entity.js';
 import {PendingRead} from '../sync/pending-read.entity.js';
 import {LabelChange} from '../triage/label-change.entity.js';
 import {PendingRelease} from '../triage/pending-release.entity.js';
+import {ProcessedAction} from '../triage/processed-action.entity.js';
 import {UsageEvent} from '../usage/usage-event.entity.js';
 
 export const ENTITIES = [
@@ -26,6 +27,7 @@ export const ENTITIES = [
   Message,
   PendingRead,
   PendingRelease,
+  ProcessedAction,
   PushEntry,
   Rule,
   SendAttempt,

@@ -208,16 +208,6 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE UNIQUE INDEX "rule_name_index" ON "rule" ("accountId", "name")
         `);
     await queryRunner.query(`
-            CREATE TABLE "correspondent" (
-                "accountId" uuid NOT NULL,
-                "address" text NOT NULL,
-                "name" text NOT NULL,
-                "firstSentAt" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "lastSentAt" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_d565bad07d06d6d6372af7cbc8b" PRIMARY KEY ("accountId", "address")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "send_attempt" (
                 "accountId" uuid NOT NULL,
                 "idempotencyKey" text NOT NULL,
@@ -231,6 +221,16 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "send_attempt_started_at_index" ON "send_attempt" ("startedAt")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "correspondent" (
+                "accountId" uuid NOT NULL,
+                "address" text NOT NULL,
+                "name" text NOT NULL,
+                "firstSentAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "lastSentAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_d565bad07d06d6d6372af7cbc8b" PRIMARY KEY ("accountId", "address")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "sent_message" (
@@ -335,6 +335,17 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE INDEX "pending_release_account_index" ON "pending_release" ("accountId")
         `);
     await queryRunner.query(`
+            CREATE TABLE "processed_action" (
+                "accountId" uuid NOT NULL,
+                "idempotencyKey" text NOT NULL,
+                "processedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_980e2fedf44397deeb5863cfc18" PRIMARY KEY ("accountId", "idempotencyKey")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "processed_action_processed_at_index" ON "processed_action" ("processedAt")
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."usage_event_kind_enum" AS ENUM('opened', 'replied', 'archivedUnread', 'moved')
         `);
     await queryRunner.query(`
@@ -388,12 +399,12 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_a73b5a52143f0b9f49d946684ed" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "correspondent"
-            ADD CONSTRAINT "FK_e668bdabc06056c392a029b2890" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "send_attempt"
             ADD CONSTRAINT "FK_b36f3be7f11efaf76367dc481ec" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "correspondent"
+            ADD CONSTRAINT "FK_e668bdabc06056c392a029b2890" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sent_message"
@@ -424,6 +435,10 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_d0166461f196cf29a65a7241a14" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "processed_action"
+            ADD CONSTRAINT "FK_7e68a6fd6b40a5438c944de46ce" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "usage_event"
             ADD CONSTRAINT "FK_c142a8b00142319daa53b490bca" FOREIGN KEY ("accountId", "messageId") REFERENCES "message"("accountId", "id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -432,6 +447,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
   public async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
             ALTER TABLE "usage_event" DROP CONSTRAINT "FK_c142a8b00142319daa53b490bca"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "processed_action" DROP CONSTRAINT "FK_7e68a6fd6b40a5438c944de46ce"
         `);
     await queryRunner.query(`
             ALTER TABLE "pending_release" DROP CONSTRAINT "FK_d0166461f196cf29a65a7241a14"
@@ -455,10 +473,10 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ALTER TABLE "sent_message" DROP CONSTRAINT "FK_7dbe19b4de86ee415d0003a43f9"
         `);
     await queryRunner.query(`
-            ALTER TABLE "send_attempt" DROP CONSTRAINT "FK_b36f3be7f11efaf76367dc481ec"
+            ALTER TABLE "correspondent" DROP CONSTRAINT "FK_e668bdabc06056c392a029b2890"
         `);
     await queryRunner.query(`
-            ALTER TABLE "correspondent" DROP CONSTRAINT "FK_e668bdabc06056c392a029b2890"
+            ALTER TABLE "send_attempt" DROP CONSTRAINT "FK_b36f3be7f11efaf76367dc481ec"
         `);
     await queryRunner.query(`
             ALTER TABLE "rule" DROP CONSTRAINT "FK_a73b5a52143f0b9f49d946684ed"
@@ -495,6 +513,12 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TYPE "public"."usage_event_kind_enum"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."processed_action_processed_at_index"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "processed_action"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."pending_release_account_index"
@@ -542,13 +566,13 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             DROP TABLE "sent_message"
         `);
     await queryRunner.query(`
+            DROP TABLE "correspondent"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."send_attempt_started_at_index"
         `);
     await queryRunner.query(`
             DROP TABLE "send_attempt"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "correspondent"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."rule_name_index"

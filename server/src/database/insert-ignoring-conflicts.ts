@@ -10,7 +10,7 @@ import type {
 const MAX_ROWS_PER_STATEMENT = 1000;
 
 /** Inserts any number of rows, and skips those that violate a unique constraint. */
-export async function insertRows<Entity extends ObjectLiteral>(
+export async function insertIgnoringConflicts<Entity extends ObjectLiteral>(
   manager: EntityManager,
   entity: EntityTarget<Entity>,
   rows: QueryDeepPartialEntity<Entity>[],
