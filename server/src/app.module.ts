@@ -15,7 +15,12 @@ import {JobsModule} from './jobs/jobs.module.js';
 import {MessagesModule} from './messages/messages.module.js';
 import {OperationsModule} from './operations/operations.module.js';
 import {PushModule} from './push/push.module.js';
+import {ReadingModule} from './reading/reading.module.js';
+import {RemovalModule} from './removal/removal.module.js';
+import {SendModule} from './send/send.module.js';
 import {SettingsModule} from './settings/settings.module.js';
+import {SyncModule} from './sync/sync.module.js';
+import {TriageModule} from './triage/triage.module.js';
 import {WatchModule} from './watch/watch.module.js';
 
 @Module({
@@ -37,6 +42,11 @@ import {WatchModule} from './watch/watch.module.js';
     SettingsModule,
     WatchModule,
     PushModule,
+    RemovalModule,
+    TriageModule,
+    SyncModule,
+    ReadingModule,
+    SendModule,
   ],
   providers: [
     {provide: APP_FILTER, useClass: ApiErrorFilter},

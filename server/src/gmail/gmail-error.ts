@@ -30,3 +30,14 @@ export function isGmailError(
     (codes.length === 0 || codes.includes(error.code))
   );
 }
+
+/** Returns a rejection handler that swallows these codes and rethrows anything else. */
+export function ignoreGmailErrors(
+  ...codes: GmailErrorCode[]
+): (error: unknown) => undefined {
+  return error => {
+    if (!isGmailError(error, ...codes)) {
+      throw error;
+    }
+  };
+}

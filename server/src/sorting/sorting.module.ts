@@ -1,0 +1,6 @@
+import {Module} from '@nestjs/common';
+
+import {SortingService} from './sorting.service.js';
+
+@Module({providers: [SortingService], exports: [SortingService]})
+export class SortingModule {}

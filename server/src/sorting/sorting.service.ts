@@ -1,0 +1,51 @@
+import {Injectable} from '@nestjs/common';
+import {memoize} from 'es-toolkit';
+import type {EntityManager} from 'typeorm';
+
+import type {Account} from '../accounts/account.entity.js';
+import {Clock} from '../config/clock.js';
+import type {ScheduledIntray} from '../messages/intray.js';
+import {Rule} from '../rules/rule.entity.js';
+import {Settings} from '../settings/settings.entity.js';
+import {getEntitlement} from '../subscriptions/get-entitlement.js';
+import {Subscription} from '../subscriptions/subscription.entity.js';
+import {computeNextRelease} from '../triage/compute-next-release.js';
+import {getSortingState} from './get-sorting-state.js';
+import type {SortingContext} from './sorting-context.js';
+
+@Injectable()
+export class SortingService {
+  constructor(private readonly clock: Clock) {}
+
+  async loadContext(
+    manager: EntityManager,
+    account: Account,
+  ): Promise<SortingContext> {
+    const accountId = account.id;
+    const settings = await manager.findOneByOrFail(Settings, {accountId});
+    const subscription = await manager.findOneBy(Subscription, {accountId});
+    const rules = await manager.find(Rule, {
+      where: {accountId, enabled: true},
+      order: {position: 'ASC'},
+    });
+
+    const now = this.clock.now();
+    const entitlement = getEntitlement(
+      account.trialStartedAt,
+      subscription,
+      now,
+    );
+    const schedule = {...settings, timezone: account.timezone};
+    return {
+      account,
+      settings,
+      rules,
+      entitlement,
+      sortingState: getSortingState(account, entitlement, rules.length > 0),
+      now,
+      getNextRelease: memoize((intray: ScheduledIntray) =>
+        computeNextRelease(intray, now, schedule),
+      ),
+    };
+  }
+}

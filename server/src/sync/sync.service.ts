@@ -1,0 +1,119 @@
+import {Injectable, type OnModuleInit} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+
+import {Account} from '../accounts/account.entity.js';
+import {Clock} from '../config/clock.js';
+import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
+import {isGmailError} from '../gmail/gmail-error.js';
+import {JobQueue} from '../jobs/job-queue.service.js';
+import {SortingService} from '../sorting/sorting.service.js';
+import {fetchHistory} from './fetch-history.js';
+import {LabelWrite} from './label-write.entity.js';
+import {LabelWriterService} from './label-writer.service.js';
+import {MirrorService} from './mirror.service.js';
+import {NewMailService} from './new-mail.service.js';
+import {readNewMessages, savePendingReads} from './read-new-messages.js';
+import {ReleasesService} from './releases.service.js';
+import {SupersededRunError, SyncRun} from './sync-run.js';
+import {SYNC_QUEUE} from './sync.queue.js';
+import {TeardownService} from './teardown.service.js';
+
+/** The job behind every notification, poll, user action and release. */
+@Injectable()
+export class SyncService implements OnModuleInit {
+  constructor(
+    private readonly clock: Clock,
+    private readonly dataSource: DataSource,
+    private readonly gmailClientFactory: GmailClientFactory,
+    private readonly jobQueue: JobQueue,
+    private readonly labelWriterService: LabelWriterService,
+    private readonly mirrorService: MirrorService,
+    private readonly newMailService: NewMailService,
+    private readonly releasesService: ReleasesService,
+    private readonly sortingService: SortingService,
+    private readonly teardownService: TeardownService,
+  ) {}
+
+  onModuleInit(): Promise<void> {
+    return this.jobQueue.registerWorker(SYNC_QUEUE, ({accountId}) =>
+      this.syncMailbox(accountId),
+    );
+  }
+
+  async syncMailbox(accountId: string): Promise<void> {
+    const run = await this.startRun(accountId);
+    if (!run) {
+      return;
+    }
+    if (run.account.reconnectRequiredAt) {
+      return this.teardownService.handleRevokedGrant(run);
+    }
+    try {
+      await this.processHistory(run);
+      await this.releasesService.releaseDueMessages(run);
+      await this.labelWriterService.applyLabelChanges(run);
+      await this.releasesService.announceReleases(run);
+      await this.teardownService.completeRemoval(run);
+    } catch (error) {
+      if (isGmailError(error, 'grantRevoked')) {
+        await this.teardownService.handleRevokedGrant(run);
+      } else if (!(error instanceof SupersededRunError)) {
+        throw error;
+      }
+    }
+  }
+
+  /** Returns undefined when the account has been erased. */
+  private async startRun(accountId: string): Promise<SyncRun | undefined> {
+    const [[account]] = await this.dataSource.query<[Account[]]>(
+      'UPDATE account SET "syncFencingToken" = "syncFencingToken" + 1 WHERE id = $1 RETURNING *',
+      [accountId],
+    );
+    return (
+      account &&
+      new SyncRun(
+        this.dataSource,
+        account,
+        this.gmailClientFactory.createClient(account),
+        this.clock.now(),
+      )
+    );
+  }
+
+  /** Commits Gmail's changes, new mail, its label changes and pushes, and the cursor together. */
+  private async processHistory(run: SyncRun): Promise<void> {
+    const {id: accountId, gmailHistoryId} = run.account;
+    if (!gmailHistoryId) {
+      return;
+    }
+    const history = await fetchHistory(run, gmailHistoryId);
+    const readResults = await readNewMessages(run, history.changes);
+    const cursor = {
+      gmailHistoryId: history.historyId,
+      lastSyncedAt: run.startedAt,
+    };
+
+    const isUnchanged =
+      history.changes.length === 0 &&
+      readResults.claimedMessageIds.length === 0;
+    if (isUnchanged && !(await run.reader.existsBy(LabelWrite, {accountId}))) {
+      return run.updateAccount(cursor);
+    }
+    await run.runTransaction(async (manager, account) => {
+      const context = await this.sortingService.loadContext(manager, account);
+      await this.mirrorService.mirrorChanges(
+        manager,
+        context,
+        history,
+        run.startedAt,
+      );
+      await this.newMailService.storeNewMessages(
+        manager,
+        context,
+        readResults.newMessages,
+      );
+      await savePendingReads(manager, accountId, readResults);
+      await manager.update(Account, accountId, cursor);
+    });
+  }
+}

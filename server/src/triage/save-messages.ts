@@ -1,0 +1,58 @@
+import {pick} from 'es-toolkit';
+import {randomUUID} from 'node:crypto';
+import type {EntityManager} from 'typeorm';
+
+import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
+import type {Message} from '../messages/message.entity.js';
+import {LabelChange} from './label-change.entity.js';
+
+const STATE_COLUMNS = [
+  'threadIRepliedTo',
+  'senderIsPriorRecipient',
+  'sortedIntray',
+  'placedByRuleId',
+  'placedByRuleName',
+  'intray',
+  'labelled',
+  'unread',
+  'archived',
+  'trashed',
+  'unlisted',
+  'heldSince',
+  'heldUntil',
+  'inLatestRelease',
+  'gmailLabelIds',
+  'version',
+  'updatedAt',
+] as const satisfies (keyof Message)[];
+
+const UPDATE_STATES_SQL = `
+  UPDATE message SET ${STATE_COLUMNS.map(column => `"${column}" = state."${column}"`).join(', ')}
+  FROM jsonb_populate_recordset(NULL::message, $1) AS state
+  WHERE message."accountId" = state."accountId" AND message.id = state.id`;
+
+/** Stores the mutable columns of `messages` in one statement. The caller holds the account lock. */
+export async function saveMessageStates(
+  manager: EntityManager,
+  messages: Message[],
+): Promise<void> {
+  if (messages.length > 0) {
+    const states = messages.map(message =>
+      pick(message, ['accountId', 'id', ...STATE_COLUMNS]),
+    );
+    await manager.query(UPDATE_STATES_SQL, [JSON.stringify(states)]);
+  }
+}
+
+/** Adds `messages` to the outbox as one group, which the next sync writes to Gmail. */
+export function enqueueLabelChanges(
+  manager: EntityManager,
+  messages: Pick<Message, 'accountId' | 'id'>[],
+): Promise<void> {
+  const groupId = randomUUID();
+  return insertIgnoringConflicts(
+    manager,
+    LabelChange,
+    messages.map(({accountId, id}) => ({accountId, messageId: id, groupId})),
+  );
+}
