@@ -17,6 +17,7 @@ import {OperationsModule} from './operations/operations.module.js';
 import {PushModule} from './push/push.module.js';
 import {ReadingModule} from './reading/reading.module.js';
 import {RemovalModule} from './removal/removal.module.js';
+import {RulesModule} from './rules/rules.module.js';
 import {SendModule} from './send/send.module.js';
 import {SettingsModule} from './settings/settings.module.js';
 import {SyncModule} from './sync/sync.module.js';
@@ -47,6 +48,7 @@ import {WatchModule} from './watch/watch.module.js';
     SyncModule,
     ReadingModule,
     SendModule,
+    RulesModule,
   ],
   providers: [
     {provide: APP_FILTER, useClass: ApiErrorFilter},

@@ -142,6 +142,17 @@ export const conditionInputSchema = z
   })
   .meta({id: 'ConditionInput'});
 
+/** A `fromAddress` value on its own. */
+export const senderAddressSchema = z
+  .string()
+  .overwrite(text => parseValue(createCondition('fromAddress', text)))
+  .superRefine((address, context) => {
+    const message = findValueError(createCondition('fromAddress', address));
+    if (message) {
+      context.addIssue({code: 'custom', message});
+    }
+  });
+
 export function createCondition(field: ConditionField, value = ''): Condition {
   return {field, value, negate: false};
 }
