@@ -1,4 +1,4 @@
-import {type Request, type Response, Router} from 'express';
+import {type Request, type Response, Router, raw} from 'express';
 import {z} from 'zod';
 
 import type {AdjustableClock} from '../../adjustable-clock.js';
@@ -116,6 +116,16 @@ export function createGmailRouter(
   }
 
   const router = Router();
+  // A media upload is `messages.send` with the MIME source as the request body.
+  router.post(
+    '/upload/gmail/v1/users/:userId/messages/send',
+    raw({type: 'message/rfc822', limit: '35mb'}),
+    (request, _response, next) => {
+      request.body = {raw: request.body.toString('base64url')};
+      request.url = request.url.replace('/upload', '');
+      next();
+    },
+  );
   for (const method of METHODS) {
     router[method.httpMethod](
       `/gmail/v1/users/:userId${method.path}`,
