@@ -176,6 +176,83 @@ const injectedRtkApi = api.injectEndpoints({
     listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
       query: () => ({url: `/contacts`}),
     }),
+    listPresets: build.query<ListPresetsApiResponse, ListPresetsApiArg>({
+      query: () => ({url: `/rules/presets`}),
+    }),
+    acceptPresets: build.mutation<
+      AcceptPresetsApiResponse,
+      AcceptPresetsApiArg
+    >({
+      query: queryArg => ({
+        url: `/rules/presets`,
+        method: 'POST',
+        body: queryArg.presetSelection,
+      }),
+    }),
+    previewPresets: build.mutation<
+      PreviewPresetsApiResponse,
+      PreviewPresetsApiArg
+    >({
+      query: queryArg => ({
+        url: `/rules/presets/preview`,
+        method: 'POST',
+        body: queryArg.presetSelection,
+      }),
+    }),
+    listRules: build.query<ListRulesApiResponse, ListRulesApiArg>({
+      query: () => ({url: `/rules`}),
+    }),
+    createRule: build.mutation<CreateRuleApiResponse, CreateRuleApiArg>({
+      query: queryArg => ({
+        url: `/rules`,
+        method: 'POST',
+        body: queryArg.ruleCreation,
+      }),
+    }),
+    reorderRules: build.mutation<ReorderRulesApiResponse, ReorderRulesApiArg>({
+      query: queryArg => ({
+        url: `/rules/order`,
+        method: 'PUT',
+        body: queryArg.ruleOrder,
+      }),
+    }),
+    previewRule: build.mutation<PreviewRuleApiResponse, PreviewRuleApiArg>({
+      query: queryArg => ({
+        url: `/rules/preview`,
+        method: 'POST',
+        body: queryArg.rulePreviewRequest,
+      }),
+    }),
+    updateRule: build.mutation<UpdateRuleApiResponse, UpdateRuleApiArg>({
+      query: queryArg => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.ruleChanges,
+      }),
+    }),
+    deleteRule: build.mutation<DeleteRuleApiResponse, DeleteRuleApiArg>({
+      query: queryArg => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    countHeldMatches: build.query<
+      CountHeldMatchesApiResponse,
+      CountHeldMatchesApiArg
+    >({
+      query: queryArg => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.id))}/held-matches`,
+      }),
+    }),
+    moveHeldMatches: build.mutation<
+      MoveHeldMatchesApiResponse,
+      MoveHeldMatchesApiArg
+    >({
+      query: queryArg => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.id))}/held-matches/move`,
+        method: 'POST',
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -275,6 +352,47 @@ export type GetSendStatusApiArg = {
 };
 export type ListContactsApiResponse = /** status 200  */ ContactList;
 export type ListContactsApiArg = void;
+export type ListPresetsApiResponse = /** status 200  */ PresetList;
+export type ListPresetsApiArg = void;
+export type AcceptPresetsApiResponse = /** status 201  */ RuleList;
+export type AcceptPresetsApiArg = {
+  presetSelection: PresetSelection;
+};
+export type PreviewPresetsApiResponse = /** status 200  */ PresetPreview;
+export type PreviewPresetsApiArg = {
+  presetSelection: PresetSelection;
+};
+export type ListRulesApiResponse = /** status 200  */ RuleList;
+export type ListRulesApiArg = void;
+export type CreateRuleApiResponse = /** status 201  */ Rule;
+export type CreateRuleApiArg = {
+  ruleCreation: RuleCreation;
+};
+export type ReorderRulesApiResponse = /** status 200  */ RuleList;
+export type ReorderRulesApiArg = {
+  ruleOrder: RuleOrder;
+};
+export type PreviewRuleApiResponse = /** status 200  */ RulePreview;
+export type PreviewRuleApiArg = {
+  rulePreviewRequest: RulePreviewRequest;
+};
+export type UpdateRuleApiResponse = /** status 200  */ Rule;
+export type UpdateRuleApiArg = {
+  id: string;
+  ruleChanges: RuleChanges;
+};
+export type DeleteRuleApiResponse = unknown;
+export type DeleteRuleApiArg = {
+  id: string;
+};
+export type CountHeldMatchesApiResponse = /** status 200  */ HeldMatches;
+export type CountHeldMatchesApiArg = {
+  id: string;
+};
+export type MoveHeldMatchesApiResponse = unknown;
+export type MoveHeldMatchesApiArg = {
+  id: string;
+};
 export type SortingState =
   'noRules' | 'active' | 'paused' | 'off' | 'reconnectRequired';
 export type Entitlement = {
@@ -537,6 +655,149 @@ export type SendStatus = {
 export type ContactList = {
   items: MailAddress[];
 };
+export type MatchMode = 'all' | 'any';
+export type ConditionField =
+  | 'fromAddress'
+  | 'fromDomain'
+  | 'subjectContains'
+  | 'toMeOnly'
+  | 'hasGmailLabel'
+  | 'threadIRepliedTo'
+  | 'senderIsPriorRecipient'
+  | 'containsSignInCode';
+export type Condition = {
+  field: ConditionField;
+  /** Empty for the fields that take no value. */
+  value: string;
+  negate: boolean;
+};
+export type PresetKey =
+  | 'signInCodes'
+  | 'repliesToMe'
+  | 'peopleIWriteTo'
+  | 'colleagues'
+  | 'timeSensitive'
+  | 'promotionsAndSocial';
+export type Preset = {
+  name: string;
+  matchMode: MatchMode;
+  conditions: Condition[];
+  targetIntray: Intray;
+  enabled: boolean;
+  key: PresetKey;
+  /** True when the account has it as an enabled rule. */
+  accepted: boolean;
+};
+export type PresetList = {
+  items: Preset[];
+};
+export type RuleOrigin = 'user' | 'suggestion' | 'correction';
+export type Rule = {
+  id: string;
+  name: string;
+  matchMode: MatchMode;
+  conditions: Condition[];
+  targetIntray: Intray;
+  enabled: boolean;
+  position: number;
+  origin: RuleOrigin;
+  createdAt: string;
+};
+export type RuleList = {
+  items: Rule[];
+};
+export type PresetSelection = {
+  presetKeys: PresetKey[];
+  /** Senders whose mail must always go to Now. */
+  senderAddresses?: string[];
+};
+export type MessageSummary = {
+  id: string;
+  fromName: string;
+  fromAddress: string;
+  subject: string;
+  receivedAt: string;
+};
+export type CandidateSender = {
+  fromName: string;
+  fromAddress: string;
+  messageCount: number;
+  answeredCount: number;
+};
+export type PresetPreview = {
+  /** Messages of the last 30 days: the notifications without rules. */
+  messageCount: number;
+  intrayCounts: {
+    now: number;
+    daily: number;
+    weekly: number;
+  };
+  presetCounts: {
+    key: PresetKey;
+    messageCount: number;
+  }[];
+  answeredCount: number;
+  /** Answered messages that would have gone to Now. */
+  caughtCount: number;
+  /** The newest of the other answered messages. */
+  missedMessages: MessageSummary[];
+  candidateSenders: CandidateSender[];
+};
+export type ConditionInput = {
+  field: ConditionField;
+  value?: string;
+  negate?: boolean;
+};
+export type RuleCreation = {
+  name: string;
+  matchMode?: MatchMode;
+  conditions: ConditionInput[];
+  targetIntray: Intray;
+  enabled?: boolean;
+  /** Repeating an id replaces that rule, so a request can be retried. */
+  id?: string;
+  origin?: RuleOrigin;
+  /** The moved message from which a correction was made. */
+  correctedMessageId?: string;
+};
+export type RuleOrder = {
+  /** Every rule of the account, in the new order. */
+  ruleIds: string[];
+};
+export type ShadowingRule = {
+  id: string;
+  name: string;
+  targetIntray: Intray;
+  messageCount: number;
+};
+export type RulePreview = {
+  /** The number of recent messages examined, at most 500. */
+  messageCount: number;
+  matchCount: number;
+  sampleMessages: MessageSummary[];
+  /** Earlier rules that would sort some of the matches. */
+  shadowingRules: ShadowingRule[];
+};
+export type RulePreviewRequest = {
+  matchMode?: MatchMode;
+  conditions: ConditionInput[];
+  origin?: RuleOrigin;
+  /** The moved message from which a correction was made. */
+  correctedMessageId?: string;
+  /** The rule being edited, which keeps its position. */
+  id?: string;
+};
+export type RuleChanges = {
+  name?: string;
+  matchMode?: MatchMode;
+  conditions?: ConditionInput[];
+  targetIntray?: Intray;
+  enabled?: boolean;
+};
+export type HeldMatches = {
+  /** Held messages that applying the rule would move. */
+  messageCount: number;
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -576,4 +837,18 @@ export const {
   useLazyGetSendStatusQuery,
   useListContactsQuery,
   useLazyListContactsQuery,
+  useListPresetsQuery,
+  useLazyListPresetsQuery,
+  useAcceptPresetsMutation,
+  usePreviewPresetsMutation,
+  useListRulesQuery,
+  useLazyListRulesQuery,
+  useCreateRuleMutation,
+  useReorderRulesMutation,
+  usePreviewRuleMutation,
+  useUpdateRuleMutation,
+  useDeleteRuleMutation,
+  useCountHeldMatchesQuery,
+  useLazyCountHeldMatchesQuery,
+  useMoveHeldMatchesMutation,
 } = injectedRtkApi;
