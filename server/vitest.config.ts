@@ -17,7 +17,6 @@ export default defineConfig({
           name: 'integration',
           include: ['test/**/*.spec.ts'],
           globalSetup: 'test/support/template-database.ts',
-          setupFiles: 'test/support/expo-listener.ts',
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

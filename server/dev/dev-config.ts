@@ -29,6 +29,7 @@ export function createDevConfig({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: apiUrl,
     JOB_CONCURRENCY: '3',
+    SIGN_IN_RATE_LIMIT: '100000',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     APP_REDIRECT_URLS: [
       'stillpost://auth',
@@ -45,6 +46,7 @@ export function createDevConfig({
     ...config,
     corsOrigins: appOrigins,
     providerUrls: {
+      expo: fakesUrl,
       googleAuthorization: fakesUrl + AUTHORIZATION_PATH,
       googleToken: `${fakesUrl}/token`,
       googleRevocation: `${fakesUrl}/revoke`,

@@ -1,6 +1,7 @@
 import type {NestExpressApplication} from '@nestjs/platform-express';
 
 import type {Config} from '../src/config/config.js';
+import {createApp} from '../src/create-app.js';
 import {type DevConfigOptions, createDevConfig} from './dev-config.js';
 import type {FakesOptions} from './fakes/create-fakes.js';
 import {GMAIL_TOPIC_NAME} from './fakes/gmail/fake-gmail.js';
@@ -60,9 +61,6 @@ export class DevStack {
   }
 
   async startApp(): Promise<void> {
-    // expo-server-sdk reads EXPO_BASE_URL at import, so the app is imported afterwards.
-    process.env.EXPO_BASE_URL ??= this.fakes.url;
-    const {createApp} = await import('../src/create-app.js');
     const app = await createApp({config: this.config, clock: this.fakes.clock});
     this.runningApp = await app.init();
     this.apiListener.setHandler(app.getHttpAdapter().getInstance());

@@ -1,6 +1,6 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
 
-export type MessageFields = MailComposer.Options;
+export type MessageFields = Omit<MailComposer.Options, 'raw'>;
 
 /** Builds an RFC 5322 message. Omitted sender, subject and body get neutral defaults. */
 export function buildRawMessage(fields: MessageFields = {}): Promise<Buffer> {

@@ -10,7 +10,6 @@ import {
 } from '../../dev/dev-database.js';
 import {DevStack} from '../../dev/dev-stack.js';
 import {waitForDueWork} from '../../dev/wait-for-work.js';
-import {expoListener} from './expo-listener.js';
 import {TestAccount, type TestAccountOptions} from './test-account.js';
 
 export interface TestServerOptions {
@@ -95,7 +94,7 @@ export class TestServer {
   }
 }
 
-/** Starts the fakes and the real app on a fresh database and free ports. A test file runs one server at a time. */
+/** Starts the fakes and the real app on a fresh database and free ports. */
 export async function startTestServer({
   startTime = DEFAULT_START_TIME,
   environment,
@@ -115,7 +114,6 @@ export async function startTestServer({
         ...environment,
       },
     });
-    expoListener.setHandler(stack.fakes.requestHandler);
     return new TestServer(stack, database);
   } catch (error) {
     await database.drop();

@@ -25,7 +25,7 @@ import {
 } from './mime.js';
 import {QuotaMeter} from './quota-meter.js';
 
-export type MessageInput = Omit<MessageFields, 'raw'> & {
+export type MessageInput = MessageFields & {
   /** A complete RFC 5322 message, stored as it is. It replaces the other message fields. */
   raw?: Buffer | string;
   /** Defaults to INBOX and UNREAD. */
