@@ -10,6 +10,7 @@ import {Correspondent} from '../sent-mail/correspondent.entity.js';
 import {SentMessage} from '../sent-mail/sent-message.entity.js';
 import {Settings} from '../settings/settings.entity.js';
 import {Subscription} from '../subscriptions/subscription.entity.js';
+import {Suggestion} from '../suggestions/suggestion.entity.js';
 import {LabelWrite} from '../sync/label-write.entity.js';
 import {PendingRead} from '../sync/pending-read.entity.js';
 import {LabelChange} from '../triage/label-change.entity.js';
@@ -35,5 +36,6 @@ export const ENTITIES = [
   Session,
   Settings,
   Subscription,
+  Suggestion,
   UsageEvent,
 ];

@@ -21,6 +21,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "lastSyncedAt" TIMESTAMP WITH TIME ZONE,
                 "lastScheduledAt" TIMESTAMP WITH TIME ZONE,
                 "watchExpiresAt" TIMESTAMP WITH TIME ZONE,
+                "nextSuggestionsAt" TIMESTAMP WITH TIME ZONE,
                 "nextWatchRenewalAt" TIMESTAMP WITH TIME ZONE,
                 "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "setupCompletedAt" TIMESTAMP WITH TIME ZONE,
@@ -268,17 +269,34 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE UNIQUE INDEX "settings_push_token_index" ON "settings" ("pushToken")
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."subscription_store_enum" AS ENUM('appStore', 'play')
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."subscription_status_enum" AS ENUM('active', 'expired')
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."subscription_renewalstate_enum" AS ENUM('renewing', 'cancelled', 'paymentFailed')
         `);
     await queryRunner.query(`
             CREATE TABLE "subscription" (
                 "accountId" uuid NOT NULL,
-                "status" "public"."subscription_status_enum" NOT NULL,
+                "store" "public"."subscription_store_enum" NOT NULL,
+                "purchaseId" text NOT NULL,
+                "sandbox" boolean NOT NULL,
                 "storeProductId" text NOT NULL,
-                "expiresAt" TIMESTAMP WITH TIME ZONE,
+                "status" "public"."subscription_status_enum" NOT NULL,
+                "renewalState" "public"."subscription_renewalstate_enum" NOT NULL,
+                "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "lastVerifiedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "nextVerificationAt" TIMESTAMP WITH TIME ZONE,
                 CONSTRAINT "PK_8e111baa45a259873197531d38b" PRIMARY KEY ("accountId")
             )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "subscription_next_verification_index" ON "subscription" ("nextVerificationAt")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "subscription_purchase_index" ON "subscription" ("store", "purchaseId")
         `);
     await queryRunner.query(`
             CREATE TABLE "label_write" (
@@ -375,6 +393,28 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE UNIQUE INDEX "usage_event_message_index" ON "usage_event" ("accountId", "messageId", "kind")
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."suggestion_status_enum" AS ENUM('pending', 'accepted', 'dismissed')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "suggestion" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "accountId" uuid NOT NULL,
+                "senderAddress" text NOT NULL,
+                "senderName" text NOT NULL,
+                "proposedRule" jsonb NOT NULL,
+                "reason" text NOT NULL,
+                "evidenceCount" integer NOT NULL,
+                "matchCount" integer NOT NULL,
+                "status" "public"."suggestion_status_enum" NOT NULL,
+                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "resolvedAt" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "PK_aa072a020434ddd7104de98eebb" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "suggestion_status_index" ON "suggestion" ("accountId", "status")
+        `);
+    await queryRunner.query(`
             ALTER TABLE "session"
             ADD CONSTRAINT "FK_db27ab5fcaee7b52324fe2c8a24" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -442,9 +482,16 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ALTER TABLE "usage_event"
             ADD CONSTRAINT "FK_c142a8b00142319daa53b490bca" FOREIGN KEY ("accountId", "messageId") REFERENCES "message"("accountId", "id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
+    await queryRunner.query(`
+            ALTER TABLE "suggestion"
+            ADD CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+            ALTER TABLE "suggestion" DROP CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3"
+        `);
     await queryRunner.query(`
             ALTER TABLE "usage_event" DROP CONSTRAINT "FK_c142a8b00142319daa53b490bca"
         `);
@@ -497,6 +544,15 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ALTER TABLE "session" DROP CONSTRAINT "FK_db27ab5fcaee7b52324fe2c8a24"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."suggestion_status_index"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "suggestion"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."suggestion_status_enum"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."usage_event_message_index"
         `);
     await queryRunner.query(`
@@ -545,10 +601,22 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             DROP TABLE "label_write"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."subscription_purchase_index"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."subscription_next_verification_index"
+        `);
+    await queryRunner.query(`
             DROP TABLE "subscription"
         `);
     await queryRunner.query(`
+            DROP TYPE "public"."subscription_renewalstate_enum"
+        `);
+    await queryRunner.query(`
             DROP TYPE "public"."subscription_status_enum"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."subscription_store_enum"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."settings_push_token_index"
