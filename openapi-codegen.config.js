@@ -11,5 +11,9 @@ module.exports = {
   hooks: {queries: true, lazyQueries: true, mutations: true},
   encodePathParams: true,
   useUnknown: true,
+  // These POST routes only read.
+  endpointOverrides: [
+    {pattern: ['previewRule', 'previewPresets'], type: 'query'},
+  ],
   filterEndpoints: (_name, {path}) => !EXCLUDED_PATH_PATTERN.test(path),
 };

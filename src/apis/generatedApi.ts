@@ -189,7 +189,7 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.presetSelection,
       }),
     }),
-    previewPresets: build.mutation<
+    previewPresets: build.query<
       PreviewPresetsApiResponse,
       PreviewPresetsApiArg
     >({
@@ -216,7 +216,7 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.ruleOrder,
       }),
     }),
-    previewRule: build.mutation<PreviewRuleApiResponse, PreviewRuleApiArg>({
+    previewRule: build.query<PreviewRuleApiResponse, PreviewRuleApiArg>({
       query: queryArg => ({
         url: `/rules/preview`,
         method: 'POST',
@@ -840,12 +840,14 @@ export const {
   useListPresetsQuery,
   useLazyListPresetsQuery,
   useAcceptPresetsMutation,
-  usePreviewPresetsMutation,
+  usePreviewPresetsQuery,
+  useLazyPreviewPresetsQuery,
   useListRulesQuery,
   useLazyListRulesQuery,
   useCreateRuleMutation,
   useReorderRulesMutation,
-  usePreviewRuleMutation,
+  usePreviewRuleQuery,
+  useLazyPreviewRuleQuery,
   useUpdateRuleMutation,
   useDeleteRuleMutation,
   useCountHeldMatchesQuery,
