@@ -26,6 +26,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "setupCompletedAt" TIMESTAMP WITH TIME ZONE,
                 "trialStartedAt" TIMESTAMP WITH TIME ZONE,
+                "expiryWarnedAt" TIMESTAMP WITH TIME ZONE,
                 "lastSeenAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "deviceLostAt" TIMESTAMP WITH TIME ZONE,
                 "reconnectRequiredAt" TIMESTAMP WITH TIME ZONE,
@@ -299,6 +300,28 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE UNIQUE INDEX "subscription_purchase_index" ON "subscription" ("store", "purchaseId")
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."suggestion_status_enum" AS ENUM('pending', 'accepted', 'dismissed')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "suggestion" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "accountId" uuid NOT NULL,
+                "senderAddress" text NOT NULL,
+                "senderName" text NOT NULL,
+                "proposedRule" jsonb NOT NULL,
+                "reason" text NOT NULL,
+                "evidenceCount" integer NOT NULL,
+                "matchCount" integer NOT NULL,
+                "status" "public"."suggestion_status_enum" NOT NULL,
+                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "resolvedAt" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "PK_aa072a020434ddd7104de98eebb" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "suggestion_status_index" ON "suggestion" ("accountId", "status")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "label_write" (
                 "id" BIGSERIAL NOT NULL,
                 "accountId" uuid NOT NULL,
@@ -393,28 +416,6 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE UNIQUE INDEX "usage_event_message_index" ON "usage_event" ("accountId", "messageId", "kind")
         `);
     await queryRunner.query(`
-            CREATE TYPE "public"."suggestion_status_enum" AS ENUM('pending', 'accepted', 'dismissed')
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "suggestion" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "accountId" uuid NOT NULL,
-                "senderAddress" text NOT NULL,
-                "senderName" text NOT NULL,
-                "proposedRule" jsonb NOT NULL,
-                "reason" text NOT NULL,
-                "evidenceCount" integer NOT NULL,
-                "matchCount" integer NOT NULL,
-                "status" "public"."suggestion_status_enum" NOT NULL,
-                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "resolvedAt" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "PK_aa072a020434ddd7104de98eebb" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "suggestion_status_index" ON "suggestion" ("accountId", "status")
-        `);
-    await queryRunner.query(`
             ALTER TABLE "session"
             ADD CONSTRAINT "FK_db27ab5fcaee7b52324fe2c8a24" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -459,6 +460,10 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_8e111baa45a259873197531d38b" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "suggestion"
+            ADD CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "label_write"
             ADD CONSTRAINT "FK_2e5fe1579990c0ce61e144a083d" FOREIGN KEY ("accountId", "messageId") REFERENCES "message"("accountId", "id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -482,16 +487,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ALTER TABLE "usage_event"
             ADD CONSTRAINT "FK_c142a8b00142319daa53b490bca" FOREIGN KEY ("accountId", "messageId") REFERENCES "message"("accountId", "id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
-    await queryRunner.query(`
-            ALTER TABLE "suggestion"
-            ADD CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`
-            ALTER TABLE "suggestion" DROP CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3"
-        `);
     await queryRunner.query(`
             ALTER TABLE "usage_event" DROP CONSTRAINT "FK_c142a8b00142319daa53b490bca"
         `);
@@ -509,6 +507,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "label_write" DROP CONSTRAINT "FK_2e5fe1579990c0ce61e144a083d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "suggestion" DROP CONSTRAINT "FK_478fa849a9d2f27b863d0c0edd3"
         `);
     await queryRunner.query(`
             ALTER TABLE "subscription" DROP CONSTRAINT "FK_8e111baa45a259873197531d38b"
@@ -542,15 +543,6 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "session" DROP CONSTRAINT "FK_db27ab5fcaee7b52324fe2c8a24"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."suggestion_status_index"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "suggestion"
-        `);
-    await queryRunner.query(`
-            DROP TYPE "public"."suggestion_status_enum"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."usage_event_message_index"
@@ -599,6 +591,15 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "label_write"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."suggestion_status_index"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "suggestion"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."suggestion_status_enum"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."subscription_purchase_index"
