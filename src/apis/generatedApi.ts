@@ -71,6 +71,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({
         url: `/intrays/${encodeURIComponent(String(queryArg.intray))}/release`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     getSettings: build.query<GetSettingsApiResponse, GetSettingsApiArg>({
@@ -291,6 +294,8 @@ export type UpdateMessagesApiArg = {
 export type ReleaseIntrayApiResponse = unknown;
 export type ReleaseIntrayApiArg = {
   intray: ScheduledIntray;
+  /** A repeated request with the same key takes effect once. */
+  'Idempotency-Key'?: string;
 };
 export type GetSettingsApiResponse = /** status 200  */ Settings;
 export type GetSettingsApiArg = void;
