@@ -7,6 +7,7 @@ import {
 } from '@nestjs/common';
 import {type Observable, catchError} from 'rxjs';
 
+import {createReconnectRequiredError} from '../accounts/assert-connected.js';
 import type {AuthenticatedRequest} from '../auth/auth.decorators.js';
 import {ApiError} from '../common/api-error.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
@@ -16,11 +17,7 @@ import {type GmailError, isGmailError} from './gmail-error.js';
 function createApiError({code}: GmailError): ApiError {
   switch (code) {
     case 'grantRevoked':
-      return new ApiError(
-        409,
-        'reconnect_required',
-        'The Google grant has ended; sign in again',
-      );
+      return createReconnectRequiredError();
     case 'rateLimited':
     case 'unavailable':
       return new ApiError(

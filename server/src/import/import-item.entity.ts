@@ -12,7 +12,7 @@ import {Account} from '../accounts/account.entity.js';
 export const IMPORT_SOURCES = ['inbox', 'allMail', 'sent'] as const;
 export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
-/** A listed message that the import has not read yet. */
+/** A message that a running import has listed. */
 @Entity('import_item')
 @Index('import_item_message_index', ['accountId', 'messageId'], {unique: true})
 export class ImportItem {
@@ -31,4 +31,8 @@ export class ImportItem {
 
   @Column('integer', {default: 0})
   attemptCount: number;
+
+  /** The row remains, so that a later source does not add the message again. */
+  @Column('boolean', {default: false})
+  finished: boolean;
 }

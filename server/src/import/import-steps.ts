@@ -5,7 +5,7 @@ import {DataSource, In} from 'typeorm';
 import type {Account} from '../accounts/account.entity.js';
 import {lockAccount} from '../accounts/lock-account.js';
 import {SECOND_MS} from '../common/durations.js';
-import {insertRows} from '../database/insert-rows.js';
+import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import {QUOTA_UNITS} from '../gmail/gmail-quota.js';
 import type {
@@ -80,7 +80,7 @@ export class ImportSteps {
   ): Promise<ImportStep | null> {
     const {listingSource} = state;
     const items = await this.dataSource.manager.find(ImportItem, {
-      where: {accountId: account.id},
+      where: {accountId: account.id, finished: false},
       order: {attemptCount: 'ASC', source: 'ASC', sequence: 'ASC'},
       take: BATCH_SIZE,
     });
@@ -132,7 +132,7 @@ export class ImportSteps {
           page.messages,
         );
       }
-      await insertRows(manager, ImportItem, items);
+      await insertIgnoringConflicts(manager, ImportItem, items);
       await manager.update(
         ImportState,
         {accountId},
@@ -165,9 +165,11 @@ export class ImportSteps {
         'attemptCount',
         1,
       );
-      await manager.delete(ImportItem, {
-        sequence: In(finishedItems.map(item => item.sequence)),
-      });
+      await manager.update(
+        ImportItem,
+        {sequence: In(finishedItems.map(item => item.sequence))},
+        {finished: true},
+      );
       await manager.increment(
         ImportState,
         {accountId},

@@ -69,7 +69,7 @@ export class ImportService implements OnModuleInit {
     const isComplete = state.resumeAt === null;
     const remainingCount = isComplete
       ? 0
-      : await manager.countBy(ImportItem, {accountId});
+      : await manager.countBy(ImportItem, {accountId, finished: false});
     return {
       importedCount: state.importedCount,
       totalCount: state.importedCount + remainingCount,
@@ -85,18 +85,26 @@ export class ImportService implements OnModuleInit {
       return;
     }
     const step = await this.importSteps.findNextStep(account, state);
-    const resumeAt = step && (await this.runStep(state, step));
-
+    if (!step) {
+      return this.completeImport(account.id);
+    }
+    const resumeAt = await this.runStep(state, step);
     await this.dataSource.transaction(async manager => {
-      const lockedAccount = await lockAccount(manager, account.id);
-      if (!resumeAt) {
-        await this.importedFactsService.updateFacts(manager, lockedAccount);
-      }
-      if (resumeAt && resumeAt <= this.clock.now()) {
+      await lockAccount(manager, account.id);
+      if (resumeAt <= this.clock.now()) {
         await this.enqueueStep(manager, account.id);
       } else {
         await manager.update(ImportState, {accountId: account.id}, {resumeAt});
       }
+    });
+  }
+
+  private completeImport(accountId: string): Promise<void> {
+    return this.dataSource.transaction(async manager => {
+      const account = await lockAccount(manager, accountId);
+      await this.importedFactsService.updateFacts(manager, account);
+      await manager.delete(ImportItem, {accountId});
+      await manager.update(ImportState, {accountId}, {resumeAt: null});
     });
   }
 

@@ -5,7 +5,7 @@ import {DataSource, type EntityManager, In} from 'typeorm';
 
 import {Account} from '../accounts/account.entity.js';
 import {lockAccount} from '../accounts/lock-account.js';
-import {insertRows} from '../database/insert-rows.js';
+import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import {isGmailError} from '../gmail/gmail-error.js';
@@ -16,7 +16,6 @@ import {Message} from '../messages/message.entity.js';
 import {SentMailService} from '../sent-mail/sent-mail.service.js';
 import {createMessageRow} from '../sorting/create-message-row.js';
 import {SortingService} from '../sorting/sorting.service.js';
-import {PendingRead} from '../sync/pending-read.entity.js';
 import {enqueueSync} from '../sync/sync.queue.js';
 import {getImportPeriodStart} from './import-period.js';
 
@@ -87,8 +86,8 @@ export class MessageImporter {
   }
 
   /**
-   * A message that changed after the cursor must wait for the sync: importing new
-   * mail would keep it from being sorted, and labels just read may be outdated.
+   * A message that changed after the cursor is read again later: its labels may be
+   * outdated, and the sync ignores the change while the message has no row.
    */
   private async fetchUnsyncedIds(
     gmail: GmailClient,
@@ -111,35 +110,23 @@ export class MessageImporter {
       messages.filter(({labelIds}) => labelIds.includes(SENT)),
     );
 
-    const pendingReads = await manager.findBy(PendingRead, {
-      accountId,
-      messageId: In(messages.map(({id}) => id)),
-    });
     const receivedMessages = messages
       .filter(isReceivedMail)
-      .filter(({id}) => !pendingReads.some(read => read.messageId === id));
+      .map(message => ({...message, fromAddress: message.from.address}));
     const context = await this.sortingService.loadContext(manager, account);
     const getFacts = await this.sentMailService.loadFacts(
       manager,
       accountId,
-      receivedMessages.map(getReceipt),
+      receivedMessages,
     );
     const rows = receivedMessages.map(message => {
-      const row = createMessageRow(
-        message,
-        context,
-        getFacts(getReceipt(message)),
-      );
+      const row = createMessageRow(message, context, getFacts(message));
       row.unlisted =
         !row.archived && row.receivedAt < getImportPeriodStart(account);
       return row;
     });
-    await insertRows(manager, Message, rows);
+    await insertIgnoringConflicts(manager, Message, rows);
   }
-}
-
-function getReceipt({threadId, from, receivedAt}: MessageMetadata) {
-  return {threadId, fromAddress: from.address, receivedAt};
 }
 
 /** Skips a deleted message, and rejects only on a failure that affects the whole mailbox. */

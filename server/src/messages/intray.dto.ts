@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {messageSchema} from './message.dto.js';
+
 const intraySummarySchema = z
   .object({
     unreadCount: z.int().describe('Unread mail that is not held: the badge.'),
@@ -20,10 +22,6 @@ export const intraySummariesSchema = z
 export type IntraySummariesDto = z.infer<typeof intraySummariesSchema>;
 
 export const releasedMessagesSchema = z
-  .object({
-    items: z.array(
-      z.object({id: z.string(), version: z.int(), unread: z.boolean()}),
-    ),
-  })
+  .object({items: z.array(messageSchema)})
   .meta({id: 'ReleasedMessages'});
 export type ReleasedMessagesDto = z.infer<typeof releasedMessagesSchema>;

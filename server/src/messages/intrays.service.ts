@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import {sumBy} from 'es-toolkit';
-import {DataSource} from 'typeorm';
+import {DataSource, IsNull} from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
 import {Clock} from '../config/clock.js';
@@ -12,8 +12,11 @@ import type {
   ReleasedMessagesDto,
 } from './intray.dto.js';
 import type {MessageIntray, ScheduledIntray} from './intray.js';
-import {LISTED_MESSAGE, getReleasedSection} from './list-sections.js';
+import {LISTED_MESSAGE} from './list-sections.js';
+import {mapMessage} from './message.dto.js';
 import {Message} from './message.entity.js';
+
+const MAX_RELEASED_COUNT = 3000;
 
 type MessageCounts = Omit<IntraySummaryDto, 'nextReleaseAt'>;
 type CountRow = MessageCounts & {intray: MessageIntray};
@@ -57,18 +60,17 @@ export class IntraysService {
     };
   }
 
+  /** The mail that "Archive all" covers: everything that is not held, the latest release first. */
   async listReleasedMessages(
     accountId: string,
     intray: ScheduledIntray,
   ): Promise<ReleasedMessagesDto> {
     const messages = await this.dataSource.manager.find(Message, {
-      select: {id: true, version: true, unread: true},
-      where: {accountId, ...LISTED_MESSAGE, ...getReleasedSection(intray)},
-      order: {receivedAt: 'DESC'},
+      where: {accountId, intray, heldUntil: IsNull(), ...LISTED_MESSAGE},
+      order: {inLatestRelease: 'DESC', receivedAt: 'DESC'},
+      take: MAX_RELEASED_COUNT,
     });
-    return {
-      items: messages.map(({id, version, unread}) => ({id, version, unread})),
-    };
+    return {items: messages.map(mapMessage)};
   }
 
   private countMessages(accountId: string): Promise<CountRow[]> {

@@ -1,6 +1,6 @@
 import {createValidationError} from '../common/api-error.js';
 
-const CURSOR_PATTERN = /^(\d)\.(-?\d{1,14})\.([\w-]{1,64})$/;
+const CURSOR_PATTERN = /^(\d)\.(-?\d{1,13})\.([\w-]{1,64})$/;
 
 /** The last row of a page. */
 export interface ListCursor {

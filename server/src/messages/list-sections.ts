@@ -1,6 +1,6 @@
 import {type FindOptionsWhere, IsNull, Not} from 'typeorm';
 
-import type {Intray, ScheduledIntray} from './intray.js';
+import type {Intray} from './intray.js';
 import type {Message} from './message.entity.js';
 
 export type MessageCondition = FindOptionsWhere<Message>;
@@ -12,17 +12,13 @@ export const LISTED_MESSAGE: MessageCondition = {
   unlisted: false,
 };
 
-export function getReleasedSection(intray: ScheduledIntray): MessageCondition {
-  return {intray, heldUntil: IsNull(), inLatestRelease: true};
-}
-
 /** Returns one condition per section of the intray's list, in display order. */
 export function getSections(intray: Intray): MessageCondition[] {
   if (intray === 'now') {
     return [{intray: 'unsorted'}, {intray: 'now'}];
   }
   return [
-    getReleasedSection(intray),
+    {intray, heldUntil: IsNull(), inLatestRelease: true},
     {intray, heldUntil: Not(IsNull())},
     {intray, heldUntil: IsNull(), inLatestRelease: false},
   ];

@@ -5,13 +5,13 @@ import type {Account} from '../accounts/account.entity.js';
 import {ApiError} from '../common/api-error.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import {MessageImporter} from '../import/message-importer.js';
+import {isTriageLabelName} from '../triage/triage-label-names.js';
 import type {GmailLabelListDto} from './mailbox.dto.js';
 import type {GmailSearchQuery, MessagePageDto} from './message-list.dto.js';
 import {mapMessage} from './message.dto.js';
 import {Message} from './message.entity.js';
 
 const SEARCH_PAGE_SIZE = 20;
-const TRIAGE_LABEL_PATTERN = /^Triage(\/(Now|Daily|Weekly))?$/i;
 
 /** The system labels that are useful in a rule, under the names that Gmail shows. */
 const SYSTEM_LABELS = [
@@ -69,9 +69,7 @@ export class MailboxService {
       .createClient(account)
       .listLabels();
     const userLabels = labels
-      .filter(
-        ({type, name}) => type === 'user' && !TRIAGE_LABEL_PATTERN.test(name),
-      )
+      .filter(({type, name}) => type === 'user' && !isTriageLabelName(name))
       .map(({id, name}) => ({id, name}))
       .toSorted((left, right) => left.name.localeCompare(right.name));
     return {items: [...SYSTEM_LABELS, ...userLabels]};

@@ -39,7 +39,7 @@ export const messageListQuerySchema = z.object({
 export type MessageListQuery = z.infer<typeof messageListQuerySchema>;
 
 export const gmailSearchQuerySchema = z.object({
-  query: searchQuerySchema.min(1, 'Enter something to search for.'),
+  query: searchQuerySchema.regex(/[^\s"“”]/, 'Enter something to search for.'),
   cursor: z.string().max(512).optional(),
 });
 export type GmailSearchQuery = z.infer<typeof gmailSearchQuerySchema>;
