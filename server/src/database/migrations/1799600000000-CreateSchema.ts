@@ -63,6 +63,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "messageId" text NOT NULL,
                 "source" "public"."import_item_source_enum" NOT NULL,
                 "attemptCount" integer NOT NULL DEFAULT '0',
+                "finished" boolean NOT NULL DEFAULT false,
                 CONSTRAINT "PK_0dff98c6653d24440d4f5881a8c" PRIMARY KEY ("sequence")
             )
         `);
