@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import type {FrameLocator, Locator, Page} from '@playwright/test';
 
 const SWIPE_INSET = 40;
 
@@ -29,4 +29,8 @@ export function getTab(
   name: 'Now' | 'Daily' | 'Weekly' | 'Rules' | 'Settings',
 ): Locator {
   return page.getByRole('tab', {name: new RegExp(`^${name}`)});
+}
+
+export function getConsentPage(page: Page): FrameLocator {
+  return page.frameLocator('iframe[title="Google sign-in"]');
 }

@@ -1,9 +1,12 @@
 // The process behind one Playwright worker: the dev stack on a fresh database and free ports.
+import {DataSource} from 'typeorm';
+
 import {migrateDatabase} from '../src/database/migrate-database.js';
 import {AdjustableClock} from './adjustable-clock.js';
 import {seedReturningUser} from './demo/seed-demo.js';
 import {createTemporaryDatabase} from './dev-database.js';
 import {DevStack} from './dev-stack.js';
+import {listAccountTables} from './list-account-tables.js';
 import {announceStack, waitForStopRequest} from './process-lifecycle.js';
 import {waitForDueWork, waitUntilIdle} from './wait-for-work.js';
 
@@ -22,6 +25,17 @@ function addControlRoutes(stack: DevStack): void {
       response.json({});
     });
   }
+  stack.fakes.requestHandler.get(
+    '/control/accounts/:accountId/tables',
+    async (request, response) => {
+      response.json(
+        await listAccountTables(
+          stack.app.get(DataSource),
+          request.params.accountId,
+        ),
+      );
+    },
+  );
 }
 
 const stopRequest = waitForStopRequest();
