@@ -17,7 +17,11 @@ const formatDate = (timestamp: Timestamp): string => {
   return time.format(time.isSame(moment(), 'year') ? 'D MMM' : 'D MMM YYYY');
 };
 
-const formatDay = (timestamp: Timestamp): string => {
+export const isToday = (timestamp: Timestamp): boolean =>
+  getDayOffset(timestamp) === 0;
+
+/** "Today", "Friday" or "22 Jan". */
+export const formatDay = (timestamp: Timestamp): string => {
   const dayOffset = getDayOffset(timestamp);
   if (dayOffset === -1) return 'Yesterday';
   if (dayOffset === 0) return 'Today';

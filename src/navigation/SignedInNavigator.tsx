@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import SignedInEffects from './SignedInEffects';
 import TabNavigator from './TabNavigator';
 import {STACK_SCREEN_OPTIONS} from './screenOptions';
+import SearchScreen from './screens/search/SearchScreen';
 import type {SignedInStackParamList} from './types';
 
 const Stack = createStackNavigator<SignedInStackParamList>();
@@ -11,6 +12,7 @@ const SignedInNavigator = () => (
   <>
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Search" component={SearchScreen} />
     </Stack.Navigator>
     <SignedInEffects />
   </>

@@ -1,8 +1,12 @@
 import {addConnectionListeners} from './connectionListeners';
+import {addLoadListeners} from './mail/loadListeners';
+import {addReplayListeners} from './mail/replayListeners';
 import {addSessionListeners} from './sessionListeners';
 import type {AppStartListening} from './store';
 
 export const addListeners = (startListening: AppStartListening): void => {
   addConnectionListeners(startListening);
+  addLoadListeners(startListening);
+  addReplayListeners(startListening);
   addSessionListeners(startListening);
 };

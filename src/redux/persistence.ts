@@ -5,9 +5,14 @@ import {
   createMigrate,
 } from 'redux-persist';
 
+import {mailCacheTransform} from './mail/storageLimits';
 import type {RootState} from './store';
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['account'];
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'account',
+  'mailCache',
+  'pendingActions',
+];
 
 // When a persisted slice changes shape, increment STATE_VERSION and add the
 // function that converts the previous shape under the new number.
@@ -18,6 +23,7 @@ export const persistConfig: PersistConfig<RootState> = {
   key: 'stillpost',
   storage: AsyncStorage,
   whitelist: PERSISTED_SLICES,
+  transforms: [mailCacheTransform],
   version: STATE_VERSION,
   migrate: createMigrate(MIGRATIONS),
   // After the default 5 s timeout, empty state would overwrite queued actions.

@@ -4,6 +4,10 @@ import {baseApi} from 'src/apis/baseApi';
 
 import {accountSlice} from './accountSlice';
 import {connectionSlice} from './connectionSlice';
+import {cacheSlice} from './mail/cacheSlice';
+import {loadSlice} from './mail/loadSlice';
+import {queueSlice} from './mail/queueSlice';
+import {pushSlice} from './push/pushSlice';
 import {sessionSlice, signedOut} from './sessionSlice';
 import {settingsChangesSlice} from './settingsChangesSlice';
 
@@ -11,6 +15,10 @@ const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   account: accountSlice.reducer,
   connection: connectionSlice.reducer,
+  mailCache: cacheSlice.reducer,
+  mailLoads: loadSlice.reducer,
+  pendingActions: queueSlice.reducer,
+  push: pushSlice.reducer,
   session: sessionSlice.reducer,
   settingsChanges: settingsChangesSlice.reducer,
 });

@@ -1,10 +1,12 @@
 import type {Routes} from '../routing';
 import {accountRoutes} from './account';
 import {authRoutes} from './auth';
+import {messageRoutes} from './messages';
 import {settingsRoutes} from './settings';
 
 export const routes: Routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...messageRoutes,
   ...settingsRoutes,
 };

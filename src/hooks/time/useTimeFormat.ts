@@ -10,9 +10,12 @@ import {
   formatTimeOfDay,
 } from 'src/helpers/time';
 
+import {useCurrentDate} from './useCurrentDate';
+
 /** The time formatters, bound to the device's 12/24-hour setting. */
 export const useTimeFormat = () => {
   const uses24HourClock = useDeviceServices().locale.uses24HourClock();
+  useCurrentDate();
 
   return useMemo(
     () => ({

@@ -1,0 +1,27 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {deburr} from 'es-toolkit';
+
+import type {Message} from 'src/apis/generatedApi';
+
+import {compareNewestFirst} from './messages';
+
+const foldText = (text: string): string =>
+  deburr(text.normalize('NFKC').toLowerCase());
+
+const getSearchText = weakMapMemoize(
+  ({fromName, fromAddress, subject, snippet}: Message) =>
+    foldText([fromName, fromAddress, subject, snippet].join(' ')),
+);
+
+/** Returns the messages that contain every word of `query`, ignoring case and accents. */
+export const searchMessages = (
+  messages: Message[],
+  query: string,
+): Message[] => {
+  const words = foldText(query).split(/\s+/);
+  return messages
+    .filter(message =>
+      words.every(word => getSearchText(message).includes(word)),
+    )
+    .sort(compareNewestFirst);
+};

@@ -1,0 +1,61 @@
+import {useMemo, useState} from 'react';
+
+import type {MessageQuery} from 'src/apis/messageQueryApi';
+import {searchMessages} from 'src/helpers/search';
+import {useMessageQuery} from 'src/hooks/messages/useMessageQuery';
+import {useDebouncedValue} from 'src/hooks/time/useDebouncedValue';
+import {selectIsOnline} from 'src/redux/connectionSlice';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectMessagesById} from 'src/redux/mail/selectors';
+
+export type SearchScope = 'device' | 'server' | 'gmail';
+
+const DEBOUNCE_DELAY_MS = 150;
+
+const createMessageQuery = (
+  scope: SearchScope,
+  query: string,
+  debouncedQuery: string,
+): MessageQuery | undefined => {
+  if (!query || scope === 'device') return undefined;
+  if (scope === 'gmail') return {gmailQuery: query};
+  return query === debouncedQuery ? {query} : undefined;
+};
+
+export const useSearch = () => {
+  const [text, setText] = useState('');
+  // Gmail searches spend quota, so each one is requested explicitly.
+  const [gmailQuery, setGmailQuery] = useState<string>();
+  const isOnline = useAppSelector(selectIsOnline);
+  const messagesById = useAppSelector(selectMessagesById);
+
+  const query = text.trim();
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
+  const onlineScope = query === gmailQuery ? 'gmail' : 'server';
+  const scope: SearchScope = isOnline ? onlineScope : 'device';
+  const results = useMessageQuery(
+    createMessageQuery(scope, query, debouncedQuery),
+  );
+
+  // Cached matches answer each keystroke at once, until the server's replace them.
+  const cachedMatches = useMemo(
+    () =>
+      query && !results.isLoaded
+        ? searchMessages(Object.values(messagesById), query)
+        : undefined,
+    [messagesById, query, results.isLoaded],
+  );
+
+  return {
+    ...results,
+    text,
+    query,
+    scope,
+    messages: cachedMatches ?? results.messages,
+    isLoading: isOnline && cachedMatches !== undefined && !results.hasError,
+    setText,
+    searchGmail: () => setGmailQuery(query),
+  };
+};
+
+export type Search = ReturnType<typeof useSearch>;

@@ -1,0 +1,35 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Intray} from 'src/apis/generatedApi';
+import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
+import {spacing} from 'src/theme';
+
+import ImportProgressCard from './ImportProgressCard';
+import NextReleaseCard from './NextReleaseCard';
+import RefreshErrorBanner from './RefreshErrorBanner';
+
+type IntrayBannersProps = {
+  intray: Intray;
+  hasMessages: boolean;
+};
+
+/** The banners and cards that scroll with an intray's list. */
+const IntrayBanners = ({intray, hasMessages}: IntrayBannersProps) => (
+  <View style={styles.banners}>
+    {hasMessages && <RefreshErrorBanner intray={intray} />}
+    <SortingOffBanner />
+    <ImportProgressCard />
+    {intray !== 'now' && <NextReleaseCard intray={intray} />}
+  </View>
+);
+
+export default memo(IntrayBanners);
+
+const styles = StyleSheet.create({
+  banners: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,114 @@
+import {v4 as createUuid} from 'uuid';
+
+import type {ScheduledIntray} from 'src/apis/generatedApi';
+import {isHeld, listIds} from 'src/helpers/messages';
+import type {AppThunk} from 'src/redux/store';
+
+import {
+  type MessageChange,
+  createUndoCommands,
+  createUpdateCommands,
+} from './commands';
+import {type CountChanges, computeCountChanges} from './countChanges';
+import {
+  type Command,
+  type SendCommand,
+  findMessages,
+  predictMessages,
+} from './pendingAction';
+import {
+  actionQueued,
+  retryRequested,
+  selectIsActionPending,
+} from './queueSlice';
+import {
+  selectHeldUntilAfterMove,
+  selectIntrayMessages,
+  selectIntraySummary,
+  selectMessagesById,
+} from './selectors';
+
+const queueCommand =
+  (
+    command: Command,
+    overrides?: {id?: string; countChanges?: CountChanges},
+  ): AppThunk =>
+  (dispatch, getState) => {
+    const messagesById = selectMessagesById(getState());
+    const messages = predictMessages(command, messagesById);
+    const action = {
+      ...command,
+      id: createUuid(),
+      createdAt: new Date().toISOString(),
+      attempts: 0,
+      countChanges: computeCountChanges(
+        findMessages(messagesById, listIds(messages)),
+        messages,
+      ),
+      ...overrides,
+    };
+    dispatch(actionQueued({action, messages}));
+  };
+
+/** Returns a function that queues the undo. Only cached messages can be restored by it. */
+export const queueMessageChange =
+  (messageIds: string[], change: MessageChange): AppThunk<() => void> =>
+  (dispatch, getState) => {
+    const messagesById = selectMessagesById(getState());
+    const heldUntil =
+      'intray' in change
+        ? selectHeldUntilAfterMove(getState(), change.intray)
+        : null;
+    const commands = createUpdateCommands({
+      messageIds,
+      change,
+      messagesById,
+      heldUntil,
+    });
+    commands.forEach(command => dispatch(queueCommand(command)));
+
+    return () =>
+      commands
+        .flatMap(({kind, payload}) =>
+          createUndoCommands(
+            kind,
+            findMessages(messagesById, listIds(payload.messages)),
+          ),
+        )
+        .forEach(command => dispatch(queueCommand(command)));
+  };
+
+export const queueRelease =
+  (intray: ScheduledIntray): AppThunk =>
+  (dispatch, getState) => {
+    const heldMessages = selectIntrayMessages(getState(), intray).filter(
+      isHeld,
+    );
+    // The summary also counts the held messages on pages that are not loaded.
+    const heldCount = selectIntraySummary(getState(), intray)?.heldCount ?? 0;
+    const unreadCount = heldMessages.filter(message => message.unread).length;
+    dispatch(
+      queueCommand(
+        {
+          kind: 'release',
+          payload: {intray, heldMessageIds: listIds(heldMessages)},
+        },
+        {
+          countChanges: {
+            [intray]: {totalCount: 0, heldCount: -heldCount, unreadCount},
+          },
+        },
+      ),
+    );
+  };
+
+/** If an action with this `id` is already queued, it is retried instead. */
+export const queueSend =
+  ({id, ...payload}: SendCommand['payload'] & {id: string}): AppThunk =>
+  (dispatch, getState) => {
+    if (selectIsActionPending(getState(), id)) {
+      dispatch(retryRequested());
+    } else {
+      dispatch(queueCommand({kind: 'send', payload}, {id}));
+    }
+  };
