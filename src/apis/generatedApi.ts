@@ -179,6 +179,18 @@ const injectedRtkApi = api.injectEndpoints({
     listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
       query: () => ({url: `/contacts`}),
     }),
+    getWeekInsights: build.query<
+      GetWeekInsightsApiResponse,
+      GetWeekInsightsApiArg
+    >({
+      query: () => ({url: `/insights/week`}),
+    }),
+    getInsightsTotal: build.query<
+      GetInsightsTotalApiResponse,
+      GetInsightsTotalApiArg
+    >({
+      query: () => ({url: `/insights/total`}),
+    }),
     listPresets: build.query<ListPresetsApiResponse, ListPresetsApiArg>({
       query: () => ({url: `/rules/presets`}),
     }),
@@ -357,6 +369,10 @@ export type GetSendStatusApiArg = {
 };
 export type ListContactsApiResponse = /** status 200  */ ContactList;
 export type ListContactsApiArg = void;
+export type GetWeekInsightsApiResponse = /** status 200  */ WeekInsights;
+export type GetWeekInsightsApiArg = void;
+export type GetInsightsTotalApiResponse = /** status 200  */ InsightsTotal;
+export type GetInsightsTotalApiArg = void;
 export type ListPresetsApiResponse = /** status 200  */ PresetList;
 export type ListPresetsApiArg = void;
 export type AcceptPresetsApiResponse = /** status 201  */ RuleList;
@@ -592,11 +608,7 @@ export type IntraySummaries = {
   weekly: IntraySummary;
 };
 export type ReleasedMessages = {
-  items: {
-    id: string;
-    version: number;
-    unread: boolean;
-  }[];
+  items: Message[];
 };
 export type MessagePage = {
   items: Message[];
@@ -659,6 +671,37 @@ export type SendStatus = {
 };
 export type ContactList = {
   items: MailAddress[];
+};
+export type IntrayTotals = {
+  now: number;
+  daily: number;
+  weekly: number;
+};
+export type DayInsight = {
+  date: string;
+  totals: IntrayTotals;
+};
+export type SenderInsight = {
+  fromName: string;
+  fromAddress: string;
+  messageCount: number;
+};
+export type WeekInsights = {
+  /** Messages that arrived while the rules were running. */
+  messageCount: number;
+  /** Messages that were sorted into Daily or Weekly on arrival. */
+  avoidedCount: number;
+  totals: IntrayTotals;
+  /** Seven days in the account’s timezone, ending today. */
+  days: DayInsight[];
+  /** Senders whose mail went to Now and was never opened. */
+  unopenedSenders: SenderInsight[];
+  /** Senders whose mail was opened before its release. */
+  earlyOpenedSenders: SenderInsight[];
+};
+export type InsightsTotal = {
+  /** Messages that were sorted into Daily or Weekly on arrival. */
+  avoidedCount: number;
 };
 export type MatchMode = 'all' | 'any';
 export type ConditionField =
@@ -842,6 +885,10 @@ export const {
   useLazyGetSendStatusQuery,
   useListContactsQuery,
   useLazyListContactsQuery,
+  useGetWeekInsightsQuery,
+  useLazyGetWeekInsightsQuery,
+  useGetInsightsTotalQuery,
+  useLazyGetInsightsTotalQuery,
   useListPresetsQuery,
   useLazyListPresetsQuery,
   useAcceptPresetsMutation,
