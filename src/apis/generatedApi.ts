@@ -191,6 +191,31 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({url: `/insights/total`}),
     }),
+    listSuggestions: build.query<
+      ListSuggestionsApiResponse,
+      ListSuggestionsApiArg
+    >({
+      query: () => ({url: `/suggestions`}),
+    }),
+    acceptSuggestion: build.mutation<
+      AcceptSuggestionApiResponse,
+      AcceptSuggestionApiArg
+    >({
+      query: queryArg => ({
+        url: `/suggestions/${encodeURIComponent(String(queryArg.id))}/accept`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    dismissSuggestion: build.mutation<
+      DismissSuggestionApiResponse,
+      DismissSuggestionApiArg
+    >({
+      query: queryArg => ({
+        url: `/suggestions/${encodeURIComponent(String(queryArg.id))}/dismiss`,
+        method: 'POST',
+      }),
+    }),
     listPresets: build.query<ListPresetsApiResponse, ListPresetsApiArg>({
       query: () => ({url: `/rules/presets`}),
     }),
@@ -373,6 +398,17 @@ export type GetWeekInsightsApiResponse = /** status 200  */ WeekInsights;
 export type GetWeekInsightsApiArg = void;
 export type GetInsightsTotalApiResponse = /** status 200  */ InsightsTotal;
 export type GetInsightsTotalApiArg = void;
+export type ListSuggestionsApiResponse = /** status 200  */ SuggestionList;
+export type ListSuggestionsApiArg = void;
+export type AcceptSuggestionApiResponse = /** status 201  */ Rule;
+export type AcceptSuggestionApiArg = {
+  id: string;
+  body: SuggestionAcceptance;
+};
+export type DismissSuggestionApiResponse = unknown;
+export type DismissSuggestionApiArg = {
+  id: string;
+};
 export type ListPresetsApiResponse = /** status 200  */ PresetList;
 export type ListPresetsApiArg = void;
 export type AcceptPresetsApiResponse = /** status 201  */ RuleList;
@@ -719,6 +755,56 @@ export type Condition = {
   value: string;
   negate: boolean;
 };
+export type RuleDefinition = {
+  name: string;
+  matchMode: MatchMode;
+  conditions: Condition[];
+  targetIntray: Intray;
+  enabled: boolean;
+};
+export type Suggestion = {
+  id: string;
+  senderAddress: string;
+  senderName: string;
+  proposedRule: RuleDefinition;
+  reason: string;
+  /** Messages that support the reason. */
+  evidenceCount: number;
+  /** Past messages that the proposed rule matches. */
+  matchCount: number;
+  status: 'pending' | 'accepted' | 'dismissed';
+  createdAt: string;
+};
+export type SuggestionList = {
+  items: Suggestion[];
+};
+export type RuleOrigin = 'user' | 'suggestion' | 'correction';
+export type Rule = {
+  id: string;
+  name: string;
+  matchMode: MatchMode;
+  conditions: Condition[];
+  targetIntray: Intray;
+  enabled: boolean;
+  position: number;
+  origin: RuleOrigin;
+  createdAt: string;
+};
+export type ConditionInput = {
+  field: ConditionField;
+  value?: string;
+  negate?: boolean;
+};
+export type SuggestionAcceptance = {
+  /** Replaces the proposed rule when the user edited it. */
+  rule?: {
+    name: string;
+    matchMode?: MatchMode;
+    conditions: ConditionInput[];
+    targetIntray: Intray;
+    enabled?: boolean;
+  };
+};
 export type PresetKey =
   | 'signInCodes'
   | 'repliesToMe'
@@ -738,18 +824,6 @@ export type Preset = {
 };
 export type PresetList = {
   items: Preset[];
-};
-export type RuleOrigin = 'user' | 'suggestion' | 'correction';
-export type Rule = {
-  id: string;
-  name: string;
-  matchMode: MatchMode;
-  conditions: Condition[];
-  targetIntray: Intray;
-  enabled: boolean;
-  position: number;
-  origin: RuleOrigin;
-  createdAt: string;
 };
 export type RuleList = {
   items: Rule[];
@@ -790,11 +864,6 @@ export type PresetPreview = {
   /** The newest of the other answered messages. */
   missedMessages: MessageSummary[];
   candidateSenders: CandidateSender[];
-};
-export type ConditionInput = {
-  field: ConditionField;
-  value?: string;
-  negate?: boolean;
 };
 export type RuleCreation = {
   name: string;
@@ -889,6 +958,10 @@ export const {
   useLazyGetWeekInsightsQuery,
   useGetInsightsTotalQuery,
   useLazyGetInsightsTotalQuery,
+  useListSuggestionsQuery,
+  useLazyListSuggestionsQuery,
+  useAcceptSuggestionMutation,
+  useDismissSuggestionMutation,
   useListPresetsQuery,
   useLazyListPresetsQuery,
   useAcceptPresetsMutation,
