@@ -137,6 +137,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getSubscription: build.query<
+      GetSubscriptionApiResponse,
+      GetSubscriptionApiArg
+    >({
+      query: () => ({url: `/subscription`}),
+    }),
+    verifyPurchase: build.mutation<
+      VerifyPurchaseApiResponse,
+      VerifyPurchaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/subscription`,
+        method: 'PUT',
+        body: queryArg.purchaseReceipt,
+      }),
+    }),
     getMessageContent: build.query<
       GetMessageContentApiResponse,
       GetMessageContentApiArg
@@ -165,7 +181,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({
         url: `/send`,
         method: 'POST',
-        body: queryArg.body,
+        body: queryArg.sendRequest,
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
         },
@@ -369,6 +385,13 @@ export type ListMessagesApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type GetSubscriptionApiResponse =
+  /** status 200  */ SubscriptionOverview;
+export type GetSubscriptionApiArg = void;
+export type VerifyPurchaseApiResponse = /** status 200  */ Subscription;
+export type VerifyPurchaseApiArg = {
+  purchaseReceipt: PurchaseReceipt;
+};
 export type GetMessageContentApiResponse = /** status 200  */ MessageContent;
 export type GetMessageContentApiArg = {
   id: string;
@@ -386,7 +409,7 @@ export type SendMessageApiResponse = /** status 201  */ SendResult;
 export type SendMessageApiArg = {
   /** A repeated request with the same key takes effect once. */
   'Idempotency-Key'?: string;
-  body: SendRequest;
+  sendRequest: SendRequest;
 };
 export type GetSendStatusApiResponse = /** status 200  */ SendStatus;
 export type GetSendStatusApiArg = {
@@ -656,6 +679,27 @@ export type GmailLabel = {
 };
 export type GmailLabelList = {
   items: GmailLabel[];
+};
+export type Store = 'appStore' | 'play';
+export type Subscription = {
+  store: Store;
+  storeProductId: string;
+  status: 'active' | 'expired';
+  renewalState: 'renewing' | 'cancelled' | 'paymentFailed';
+  expiresAt: string;
+  lastVerifiedAt: string;
+};
+export type SubscriptionOverview = {
+  /** The product that the app sells. */
+  productId: string;
+  /** The stores whose purchases this server can verify. */
+  supportedStores: Store[];
+  subscription: Subscription | null;
+};
+export type PurchaseReceipt = {
+  store: Store;
+  /** Apple's signed transaction, or Play's purchase token. */
+  purchaseToken: string;
 };
 export type MessageContent = {
   from: MailAddress;
@@ -943,6 +987,9 @@ export const {
   useLazyListGmailLabelsQuery,
   useListMessagesQuery,
   useLazyListMessagesQuery,
+  useGetSubscriptionQuery,
+  useLazyGetSubscriptionQuery,
+  useVerifyPurchaseMutation,
   useGetMessageContentQuery,
   useLazyGetMessageContentQuery,
   useGetConversationQuery,
