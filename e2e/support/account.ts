@@ -1,15 +1,8 @@
 import type {ServerUrls} from 'dev/scripts/serverProcess';
+import type {Rule, RuleCreation} from 'src/apis/generatedApi';
 
 import {createJsonClient} from './jsonClient';
 import type {Mailbox} from './mailbox';
-
-type RuleInput = {
-  name: string;
-  targetIntray: 'now' | 'daily' | 'weekly';
-  conditions: {field: string; value?: string; negate?: boolean}[];
-  matchMode?: 'all' | 'any';
-  enabled?: boolean;
-};
 
 type Push = {title?: string; body?: string; data?: Record<string, unknown>};
 
@@ -42,18 +35,7 @@ export async function signIn({apiUrl, fakesUrl}: ServerUrls, mailbox: Mailbox) {
       await api.patch('/settings', {pushToken});
       await control.post('/idle');
     },
-    createRule: (rule: RuleInput) =>
-      api.post<{id: string}>('/rules', {
-        id: crypto.randomUUID(),
-        matchMode: 'all',
-        enabled: true,
-        ...rule,
-        conditions: rule.conditions.map(condition => ({
-          value: '',
-          negate: false,
-          ...condition,
-        })),
-      }),
+    createRule: (rule: RuleCreation) => api.post<Rule>('/rules', rule),
     /** The pushes that the user sees, without silent badge updates. */
     getPushes: async () => {
       const pushes = await control.get<Push[]>(

@@ -34,3 +34,11 @@ export function getTab(
 export function getConsentPage(page: Page): FrameLocator {
   return page.frameLocator('iframe[title="Google sign-in"]');
 }
+
+/** The rows of the visible list that contain `text`, or all of them. */
+export function getMessageRow(page: Page, text?: string): Locator {
+  return page
+    .getByRole('button')
+    .and(page.getByTestId('message-row'))
+    .filter({hasText: text});
+}

@@ -1,5 +1,5 @@
 export {expect} from '@playwright/test';
 export {type Account, signIn} from './account';
 export {test} from './fixtures';
-export {getConsentPage, getTab, swipeRow} from './gestures';
+export {getConsentPage, getMessageRow, getTab, swipeRow} from './gestures';
 export type {Mailbox, MessageInput} from './mailbox';

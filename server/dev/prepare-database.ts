@@ -16,7 +16,10 @@ export function getErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 
-function describeDatabaseError(error: unknown, databaseUrl: string): string {
+export function describeDatabaseError(
+  error: unknown,
+  databaseUrl: string,
+): string {
   const {username, host, searchParams} = new URL(databaseUrl);
   const code = getErrorCode(error);
   if (code === INSUFFICIENT_PRIVILEGE) {

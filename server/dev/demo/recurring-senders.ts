@@ -198,7 +198,7 @@ export const RECURRING_SENDERS: RecurringSender[] = [
     name: 'Fern & Field',
     address: 'hello@fern-and-field.test',
     labelId: 'CATEGORY_PROMOTIONS',
-    reaction: 'ignore',
+    reaction: 'read',
     newestAgeMinutes: 130,
     intervalDays: 2,
     brandColor: '#3d5a40',
@@ -249,7 +249,7 @@ export const RECURRING_SENDERS: RecurringSender[] = [
     name: 'Circle',
     address: 'notifications@circle.test',
     labelId: 'CATEGORY_SOCIAL',
-    reaction: 'ignore',
+    reaction: 'readAndArchive',
     newestAgeMinutes: 420,
     intervalDays: 2,
     emails: {

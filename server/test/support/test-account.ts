@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import type {z} from 'zod';
 
 import {type ApiClient, requireSuccess} from '../../dev/api-client.js';
 import type {DevStack} from '../../dev/dev-stack.js';
@@ -13,26 +14,24 @@ import type {
 } from '../../dev/fakes/gmail/mailbox-state.js';
 import {DEFAULT_SETUP, signIn} from '../../dev/sign-in.js';
 import {type IdleOptions, waitUntilIdle} from '../../dev/wait-for-work.js';
+import {HOUR_MS, addMilliseconds} from '../../src/common/durations.js';
 import type {Intray} from '../../src/messages/intray.js';
 import type {MessageDto} from '../../src/messages/message.dto.js';
-import type {Settings} from '../../src/settings/settings.entity.js';
+import type {RuleDto, ruleCreationSchema} from '../../src/rules/rule.dto.js';
+import type {SettingsChanges} from '../../src/settings/settings.dto.js';
 
 export interface TestAccountOptions extends Partial<MailboxProfile> {
   timezone?: string;
   /** Overrides the defaults of Setup and Settings. */
-  settings?: Partial<Settings>;
+  settings?: SettingsChanges;
   /** Mail that the mailbox holds before sign-in. */
   existingMessages?: MessageInput[];
   skipSetup?: boolean;
 }
 
-export interface TestRuleInput {
-  conditions: {field: string; value?: string; negate?: boolean}[];
-  targetIntray: Intray;
+export type TestRuleInput = Omit<z.input<typeof ruleCreationSchema>, 'name'> & {
   name?: string;
-  matchMode?: 'all' | 'any';
-  enabled?: boolean;
-}
+};
 
 export class TestAccount {
   readonly pushToken = `ExponentPushToken[${randomUUID()}]`;
@@ -62,7 +61,7 @@ export class TestAccount {
       emailAddress: `user-${randomBytes(4).toString('hex')}@mailbox.test`,
       ...profile,
     });
-    const oneHourAgo = new Date(stack.fakes.clock.now().getTime() - 3_600_000);
+    const oneHourAgo = addMilliseconds(stack.fakes.clock.now(), -HOUR_MS);
     for (const message of existingMessages) {
       await mailbox.deliverMessage({receivedAt: oneHourAgo, ...message});
     }
@@ -82,7 +81,7 @@ export class TestAccount {
   }
 
   /** Does not wait for the import. */
-  async completeSetup(settings: Partial<Settings> = {}): Promise<void> {
+  async completeSetup(settings: SettingsChanges = {}): Promise<void> {
     await requireSuccess(
       this.api.post('/account/setup', {...DEFAULT_SETUP, ...settings}),
     );
@@ -109,22 +108,11 @@ export class TestAccount {
     return message;
   }
 
-  createTestRule({
-    conditions,
-    ...rule
-  }: TestRuleInput): Promise<{id: string; name: string}> {
+  createTestRule(rule: TestRuleInput): Promise<RuleDto> {
     this.createdRuleCount += 1;
     return requireSuccess(
-      this.api.post<{id: string; name: string}>('/rules', {
-        id: randomUUID(),
+      this.api.post<RuleDto>('/rules', {
         name: `Rule ${this.createdRuleCount}`,
-        matchMode: 'all',
-        enabled: true,
-        conditions: conditions.map(condition => ({
-          value: '',
-          negate: false,
-          ...condition,
-        })),
         ...rule,
       }),
     );

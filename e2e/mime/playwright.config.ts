@@ -1,0 +1,10 @@
+import {defineConfig} from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: '*.check.ts',
+  globalSetup: '../support/serveApp.ts',
+  fullyParallel: true,
+});
