@@ -2,7 +2,6 @@ import {Injectable} from '@nestjs/common';
 import {uniq} from 'es-toolkit';
 import {
   Any,
-  DataSource,
   type EntityManager,
   type FindOptionsWhere,
   In,
@@ -12,8 +11,6 @@ import {
 } from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
-import {assertConnected} from '../accounts/assert-connected.js';
-import {lockAccount} from '../accounts/lock-account.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
 import {
   type ScheduledIntray,
@@ -37,7 +34,6 @@ const IS_HELD = {heldUntil: Not(IsNull())};
 @Injectable()
 export class HoldsService {
   constructor(
-    private readonly dataSource: DataSource,
     private readonly jobQueue: JobQueue,
     private readonly sortingService: SortingService,
   ) {}
@@ -70,15 +66,6 @@ export class HoldsService {
     return messages;
   }
 
-  /** "Release now": no push follows. */
-  releaseIntray(accountId: string, intray: ScheduledIntray): Promise<void> {
-    return this.dataSource.transaction(async manager => {
-      assertConnected(await lockAccount(manager, accountId));
-      await this.releaseMessages(manager, accountId, {intray});
-      await enqueueSync(this.jobQueue, accountId, manager);
-    });
-  }
-
   /** Recomputes each hold from its start. The sync then releases what is overdue. */
   async rescheduleHolds(
     manager: EntityManager,
@@ -94,27 +81,56 @@ export class HoldsService {
     await enqueueSync(this.jobQueue, account.id, manager);
   }
 
-  /** Moves the held mail for which `ruleId` is now the first match. Mail that the user moved stays. */
+  /** Applies a saved rule to the mail that is held now. */
   async resortHeldMessages(
     manager: EntityManager,
     account: Account,
     ruleId: string,
   ): Promise<void> {
+    const messages = await this.computeResortedMessages(
+      manager,
+      account,
+      ruleId,
+    );
+    await saveMessageStates(manager, messages);
+    await enqueueLabelChanges(manager, messages);
+    await enqueueSync(this.jobQueue, account.id, manager);
+  }
+
+  async countResortableMessages(
+    manager: EntityManager,
+    account: Account,
+    ruleId: string,
+  ): Promise<number> {
+    return (await this.computeResortedMessages(manager, account, ruleId))
+      .length;
+  }
+
+  /** Selects the held mail that `ruleId` now sends elsewhere. Mail that the user moved stays. */
+  private async computeResortedMessages(
+    manager: EntityManager,
+    account: Account,
+    ruleId: string,
+  ): Promise<Message[]> {
     const context = await this.sortingService.loadContext(manager, account);
+    if (context.sortingState !== 'active') {
+      return [];
+    }
     const heldMessages = await manager.findBy(Message, {
       accountId: account.id,
       archived: false,
       trashed: false,
       ...IS_HELD,
     });
-    const resortedMessages = heldMessages
+    return heldMessages
       .filter(message => message.intray === message.sortedIntray)
       .map(message => ({...message, ...decideIntray(message, context)}))
-      .filter(message => message.placedByRuleId === ruleId)
+      .filter(
+        message =>
+          message.placedByRuleId === ruleId &&
+          message.sortedIntray !== message.intray,
+      )
       .map(message => moveMessage(message, message.sortedIntray, context));
-    await saveMessageStates(manager, resortedMessages);
-    await enqueueLabelChanges(manager, resortedMessages);
-    await enqueueSync(this.jobQueue, account.id, manager);
   }
 
   /** Iterates over release times, not messages: all holds that began before a release share it. */

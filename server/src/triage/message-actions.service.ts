@@ -1,16 +1,20 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, type EntityManager} from 'typeorm';
 
+import type {Account} from '../accounts/account.entity.js';
 import {assertConnected} from '../accounts/assert-connected.js';
 import {lockAccount} from '../accounts/lock-account.js';
 import {ApiError} from '../common/api-error.js';
+import {Clock} from '../config/clock.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
+import type {ScheduledIntray} from '../messages/intray.js';
 import {type MessageDto, mapMessage} from '../messages/message.dto.js';
 import {Message} from '../messages/message.entity.js';
 import type {SortingContext} from '../sorting/sorting-context.js';
 import {SortingService} from '../sorting/sorting.service.js';
 import {enqueueSync} from '../sync/sync.queue.js';
 import {recordUsageEvents} from '../usage/record-usage-events.js';
+import {HoldsService} from './holds.service.js';
 import {applyMessageChanges} from './message-transitions.js';
 import {ProcessedAction} from './processed-action.entity.js';
 import {enqueueLabelChanges, saveMessageStates} from './save-messages.js';
@@ -25,7 +29,9 @@ import type {
 @Injectable()
 export class MessageActionsService {
   constructor(
+    private readonly clock: Clock,
     private readonly dataSource: DataSource,
+    private readonly holdsService: HoldsService,
     private readonly jobQueue: JobQueue,
     private readonly sortingService: SortingService,
   ) {}
@@ -52,7 +58,7 @@ export class MessageActionsService {
   }
 
   /** Returns the current state of the requested messages. Unknown ids are skipped. */
-  updateMessages(
+  async updateMessages(
     accountId: string,
     request: UpdateMessagesDto,
     idempotencyKey: string | undefined,
@@ -62,40 +68,64 @@ export class MessageActionsService {
     );
     const hasExpectedVersion = ({id, version}: Message) =>
       (expectedVersions.get(id) ?? version) === version;
+    const where = {accountId, id: Any([...expectedVersions.keys()])};
 
+    await this.runAction(
+      accountId,
+      idempotencyKey,
+      async (manager, account) => {
+        const context = await this.sortingService.loadContext(manager, account);
+        const messages = await manager.findBy(Message, where);
+        await this.applyChanges(
+          manager,
+          context,
+          messages.filter(hasExpectedVersion),
+          request.changes,
+        );
+      },
+    );
+    const updatedMessages = await this.dataSource.manager.findBy(
+      Message,
+      where,
+    );
+    return {items: updatedMessages.map(mapMessage)};
+  }
+
+  /** "Release now": no push follows. */
+  releaseIntray(
+    accountId: string,
+    intray: ScheduledIntray,
+    idempotencyKey: string | undefined,
+  ): Promise<void> {
+    return this.runAction(accountId, idempotencyKey, manager =>
+      this.holdsService.releaseMessages(manager, accountId, {intray}),
+    );
+  }
+
+  /** Commits `action` together with a sync request, unless `idempotencyKey` has been used before. */
+  private runAction(
+    accountId: string,
+    idempotencyKey: string | undefined,
+    action: (manager: EntityManager, account: Account) => Promise<unknown>,
+  ): Promise<void> {
     return this.dataSource.transaction(async manager => {
       const account = await lockAccount(manager, accountId);
       assertConnected(account);
-      const context = await this.sortingService.loadContext(manager, account);
-      const findMessages = () =>
-        manager.findBy(Message, {
+      if (idempotencyKey) {
+        if (
+          await manager.existsBy(ProcessedAction, {accountId, idempotencyKey})
+        ) {
+          return;
+        }
+        await manager.insert(ProcessedAction, {
           accountId,
-          id: Any([...expectedVersions.keys()]),
+          idempotencyKey,
+          processedAt: this.clock.now(),
         });
-
-      if (
-        !idempotencyKey ||
-        (await this.claimKey(manager, context, idempotencyKey))
-      ) {
-        const messages = (await findMessages()).filter(hasExpectedVersion);
-        await this.applyChanges(manager, context, messages, request.changes);
       }
-      return {items: (await findMessages()).map(mapMessage)};
+      await action(manager, account);
+      await enqueueSync(this.jobQueue, accountId, manager);
     });
-  }
-
-  /** Returns false when the key has been used before. */
-  private async claimKey(
-    manager: EntityManager,
-    {account, now}: SortingContext,
-    idempotencyKey: string,
-  ): Promise<boolean> {
-    const action = {accountId: account.id, idempotencyKey};
-    if (await manager.existsBy(ProcessedAction, action)) {
-      return false;
-    }
-    await manager.insert(ProcessedAction, {...action, processedAt: now});
-    return true;
   }
 
   private async applyChanges(
@@ -104,7 +134,7 @@ export class MessageActionsService {
     messages: Message[],
     changes: MessageChanges,
   ): Promise<void> {
-    const {account, now} = context;
+    const {now} = context;
     const updates = messages.map(before => ({
       before,
       after: {...applyMessageChanges(before, changes, context), updatedAt: now},
@@ -118,6 +148,5 @@ export class MessageActionsService {
       isBulkRead: messages.length > 1,
     });
     await enqueueLabelChanges(manager, messages);
-    await enqueueSync(this.jobQueue, account.id, manager);
   }
 }

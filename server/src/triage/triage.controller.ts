@@ -16,7 +16,6 @@ import {
   messageIdSchema,
   messageSchema,
 } from '../messages/message.dto.js';
-import {HoldsService} from './holds.service.js';
 import {MessageActionsService} from './message-actions.service.js';
 import {
   type UpdateMessageDto,
@@ -29,10 +28,7 @@ import {
 
 @Controller()
 export class TriageController {
-  constructor(
-    private readonly holdsService: HoldsService,
-    private readonly messageActionsService: MessageActionsService,
-  ) {}
+  constructor(private readonly messageActionsService: MessageActionsService) {}
 
   @Patch('messages/:id')
   @ApiIdempotencyKey()
@@ -69,11 +65,17 @@ export class TriageController {
 
   @Post('intrays/:intray/release')
   @HttpCode(204)
+  @ApiIdempotencyKey()
   @ApiNoContentResponse()
   releaseIntray(
     @CurrentAccount() account: Account,
     @Param('intray', {schema: scheduledIntraySchema}) intray: ScheduledIntray,
+    @IdempotencyKey() idempotencyKey: string | undefined,
   ): Promise<void> {
-    return this.holdsService.releaseIntray(account.id, intray);
+    return this.messageActionsService.releaseIntray(
+      account.id,
+      intray,
+      idempotencyKey,
+    );
   }
 }

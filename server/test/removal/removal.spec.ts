@@ -1,0 +1,159 @@
+import {uniq} from 'es-toolkit';
+import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+
+import {
+  type TestAccount,
+  type TestServer,
+  startTestServer,
+  waitUntil,
+} from '../support/index.js';
+import {
+  DAILY_MAIL,
+  NOW_MAIL,
+  createSortingAccount,
+  listTriageLabelNames,
+} from '../support/sorting-account.js';
+
+let server: TestServer;
+let account: TestAccount;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  account = await createSortingAccount(server);
+});
+afterAll(() => server.close());
+
+function listCallOrder(methods: string[]) {
+  return uniq(
+    account.mailbox.calls
+      .map(call => call.method)
+      .filter(method => methods.includes(method)),
+  );
+}
+
+async function listTablesWithAccountRows() {
+  const tableNames = [
+    ...server.dataSource.entityMetadatas.map(entity => `"${entity.tableName}"`),
+    'pgboss.job',
+  ];
+  const queries = tableNames.map(
+    name =>
+      `SELECT '${name}' AS name FROM ${name} AS row WHERE row::text LIKE $1`,
+  );
+  return server.dataSource.query(queries.join(' UNION '), [`%${account.id}%`]);
+}
+
+describe('DELETE /account/labels', () => {
+  it('leaves held mail in INBOX and no Triage label', async () => {
+    const {id} = await account.deliverMessage(DAILY_MAIL);
+
+    await account.api.delete('/account/labels');
+    await account.waitUntilIdle();
+
+    expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
+    expect(listTriageLabelNames(account)).toEqual([]);
+  });
+
+  it('keeps the labels while held mail cannot be returned', async () => {
+    await account.deliverMessage(DAILY_MAIL);
+    account.mailbox.faults.inject({
+      kind: 'serverError',
+      method: 'messages.modify',
+    });
+
+    await account.api.delete('/account/labels');
+
+    expect(listTriageLabelNames(account)).toHaveLength(4);
+  });
+
+  it('leaves later mail unsorted', async () => {
+    await account.api.delete('/account/labels');
+
+    await account.deliverMessage(DAILY_MAIL);
+
+    expect(await account.listMessages('now')).toMatchObject([
+      {intray: 'unsorted'},
+    ]);
+  });
+
+  it('sorts again after Resume', async () => {
+    await account.api.delete('/account/labels');
+    await account.api.post('/account/sorting');
+
+    const {id} = await account.deliverMessage(DAILY_MAIL);
+
+    expect(account.mailbox.getLabelNames(id).toSorted()).toEqual([
+      'Triage/Daily',
+      'UNREAD',
+    ]);
+  });
+});
+
+describe('DELETE /account', () => {
+  it('restores INBOX, then deletes the labels, then stops the watch', async () => {
+    await account.deliverMessage(DAILY_MAIL);
+    account.mailbox.calls.length = 0;
+    const expectedOrder = ['messages.modify', 'labels.delete', 'stop'];
+
+    await account.api.delete('/account');
+    await account.waitUntilIdle();
+
+    expect(listCallOrder(expectedOrder)).toEqual(expectedOrder);
+  });
+
+  it('leaves no row or job of the account', async () => {
+    await account.deliverMessage(NOW_MAIL);
+    await account.deliverMessage(DAILY_MAIL);
+
+    await account.api.delete('/account');
+    await account.waitUntilIdle();
+
+    expect(await listTablesWithAccountRows()).toEqual([]);
+  });
+
+  it('returns a message that a running sync is holding', async () => {
+    const holdWrite = account.mailbox.faults.pauseCall({
+      method: 'messages.modify',
+    });
+    const {id} = await account.mailbox.deliverMessage(DAILY_MAIL);
+    await holdWrite.reached;
+
+    const deletion = account.api.delete('/account');
+    await waitUntil(
+      async () => (await account.api.get('/account')).status === 401,
+    );
+    holdWrite.resume();
+    await deletion;
+    await account.waitUntilIdle();
+
+    expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
+  });
+
+  it('resumes after a restart', async () => {
+    const {id} = await account.deliverMessage(DAILY_MAIL);
+    account.mailbox.faults.inject({
+      kind: 'serverError',
+      method: 'messages.modify',
+    });
+    await account.api.delete('/account');
+
+    await server.stopApp();
+    await server.advanceClock({minutes: 2});
+    await server.startApp();
+
+    expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
+    expect(await listTablesWithAccountRows()).toEqual([]);
+  });
+
+  it('erases an account whose grant is revoked', async () => {
+    await account.deliverMessage(DAILY_MAIL);
+    account.mailbox.revokeGrant();
+
+    await account.api.delete('/account');
+    await account.waitUntilIdle();
+
+    expect(await listTablesWithAccountRows()).toEqual([]);
+  });
+});
