@@ -5,7 +5,7 @@ import type {Message} from 'src/apis/generatedApi';
 
 import {compareNewestFirst} from './messages';
 
-const foldText = (text: string): string =>
+export const foldText = (text: string): string =>
   deburr(text.normalize('NFKC').toLowerCase());
 
 const getSearchText = weakMapMemoize(

@@ -1,5 +1,6 @@
 import {useAccountRefresh} from 'src/hooks/account/useAccountRefresh';
 import {useForegroundSync} from 'src/hooks/account/useForegroundSync';
+import {useSendOutcomes} from 'src/hooks/compose/useSendOutcomes';
 import {useDroppedActionToast} from 'src/hooks/messages/useDroppedActionToast';
 import {useTimezoneSync} from 'src/hooks/settings/useTimezoneSync';
 
@@ -8,6 +9,7 @@ const SignedInEffects = () => {
   useAccountRefresh();
   useDroppedActionToast();
   useForegroundSync();
+  useSendOutcomes();
   useTimezoneSync();
   return null;
 };

@@ -3,6 +3,8 @@ import {createStackNavigator} from '@react-navigation/stack';
 import SignedInEffects from './SignedInEffects';
 import TabNavigator from './TabNavigator';
 import {STACK_SCREEN_OPTIONS} from './screenOptions';
+import ComposeScreen from './screens/compose/ComposeScreen';
+import MessageScreen from './screens/message/MessageScreen';
 import SearchScreen from './screens/search/SearchScreen';
 import type {SignedInStackParamList} from './types';
 
@@ -12,6 +14,13 @@ const SignedInNavigator = () => (
   <>
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Message" component={MessageScreen} />
+      <Stack.Screen
+        name="Compose"
+        component={ComposeScreen}
+        getId={({params}) => JSON.stringify(params)}
+        options={{animation: 'slide_from_bottom', gestureEnabled: false}}
+      />
       <Stack.Screen name="Search" component={SearchScreen} />
     </Stack.Navigator>
     <SignedInEffects />

@@ -25,7 +25,7 @@ export type SignedInStackParamList = {
   Message: {messageId: string};
   Compose:
     | {draftId: string}
-    | {mode: 'new'}
+    | {mode: 'new'; mailtoUrl?: string}
     | {mode: 'reply' | 'replyAll' | 'forward'; messageId: string};
   Search: undefined;
   Presets: undefined;

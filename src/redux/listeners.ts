@@ -1,3 +1,4 @@
+import {addBodyListeners} from './bodies/bodyListeners';
 import {addConnectionListeners} from './connectionListeners';
 import {addLoadListeners} from './mail/loadListeners';
 import {addReplayListeners} from './mail/replayListeners';
@@ -5,6 +6,7 @@ import {addSessionListeners} from './sessionListeners';
 import type {AppStartListening} from './store';
 
 export const addListeners = (startListening: AppStartListening): void => {
+  addBodyListeners(startListening);
   addConnectionListeners(startListening);
   addLoadListeners(startListening);
   addReplayListeners(startListening);

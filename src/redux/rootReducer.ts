@@ -3,7 +3,9 @@ import {type UnknownAction, combineReducers} from '@reduxjs/toolkit';
 import {baseApi} from 'src/apis/baseApi';
 
 import {accountSlice} from './accountSlice';
+import {openedMessagesSlice} from './bodies/openedMessagesSlice';
 import {connectionSlice} from './connectionSlice';
+import {draftsSlice} from './drafts/draftsSlice';
 import {cacheSlice} from './mail/cacheSlice';
 import {loadSlice} from './mail/loadSlice';
 import {queueSlice} from './mail/queueSlice';
@@ -15,8 +17,10 @@ const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   account: accountSlice.reducer,
   connection: connectionSlice.reducer,
+  drafts: draftsSlice.reducer,
   mailCache: cacheSlice.reducer,
   mailLoads: loadSlice.reducer,
+  openedMessages: openedMessagesSlice.reducer,
   pendingActions: queueSlice.reducer,
   push: pushSlice.reducer,
   session: sessionSlice.reducer,

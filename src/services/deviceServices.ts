@@ -1,16 +1,24 @@
 import type {ComponentType} from 'react';
 
 import type {AuthSessionService} from './authSession';
+import type {BodyStorageService} from './bodyStorage';
 import type {BrowserService} from './browser';
+import type {FileSharingService} from './fileSharing';
+import type {HtmlViewProps} from './htmlView';
 import type {LocaleService} from './locale';
+import type {PushService} from './push';
 import type {SecureStorageService} from './secureStorage';
 import type {TimePickerProps} from './timePicker';
 
 /** The device capabilities that an entry point hands to the app. */
 export type DeviceServices = {
   authSession: AuthSessionService;
+  bodyStorage: BodyStorageService;
   browser: BrowserService;
+  fileSharing: FileSharingService;
   locale: LocaleService;
+  push: PushService;
   secureStorage: SecureStorageService;
+  HtmlView: ComponentType<HtmlViewProps>;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -1,14 +1,22 @@
 import type {DeviceServices} from '../deviceServices';
+import NativeHtmlView from './NativeHtmlView';
 import NativeTimePicker from './NativeTimePicker';
 import {nativeAuthSession} from './nativeAuthSession';
+import {nativeBodyStorage} from './nativeBodyStorage';
 import {nativeBrowser} from './nativeBrowser';
+import {nativeFileSharing} from './nativeFileSharing';
 import {nativeLocale} from './nativeLocale';
+import {nativePush} from './nativePush';
 import {nativeSecureStorage} from './nativeSecureStorage';
 
 export const nativeServices: DeviceServices = {
   authSession: nativeAuthSession,
+  bodyStorage: nativeBodyStorage,
   browser: nativeBrowser,
+  fileSharing: nativeFileSharing,
   locale: nativeLocale,
+  push: nativePush,
   secureStorage: nativeSecureStorage,
+  HtmlView: NativeHtmlView,
   TimePicker: NativeTimePicker,
 };

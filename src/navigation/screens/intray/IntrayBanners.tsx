@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Intray} from 'src/apis/generatedApi';
+import UnsentDraftsBanner from 'src/navigation/screens/compose/UnsentDraftsBanner';
 import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import {spacing} from 'src/theme';
 
@@ -18,6 +19,7 @@ type IntrayBannersProps = {
 const IntrayBanners = ({intray, hasMessages}: IntrayBannersProps) => (
   <View style={styles.banners}>
     {hasMessages && <RefreshErrorBanner intray={intray} />}
+    <UnsentDraftsBanner />
     <SortingOffBanner />
     <ImportProgressCard />
     {intray !== 'now' && <NextReleaseCard intray={intray} />}

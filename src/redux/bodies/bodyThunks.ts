@@ -1,0 +1,80 @@
+import {omit} from 'es-toolkit';
+
+import {isNetworkError} from 'src/apis/apiErrors';
+import {
+  type Message,
+  type MessageDetail,
+  generatedApi,
+} from 'src/apis/generatedApi';
+import {messagesReceived, selectCacheRevision} from 'src/redux/mail/cacheSlice';
+import {selectMessage} from 'src/redux/mail/selectors';
+import {selectSessionToken} from 'src/redux/sessionSlice';
+import type {AppThunk} from 'src/redux/store';
+import type {BodyStorageService} from 'src/services/bodyStorage';
+
+const extractRow = (detail: MessageDetail): Message =>
+  omit(detail, [
+    'from',
+    'to',
+    'cc',
+    'html',
+    'hasRemoteImages',
+    'hasBackground',
+    'text',
+    'replyToAddresses',
+    'replyAllCcAddresses',
+    'attachments',
+    'webUrl',
+  ]);
+
+/** An unreadable file, such as one from an interrupted write, counts as missing. */
+const readStoredBody = async (
+  storage: BodyStorageService,
+  messageId: string,
+): Promise<MessageDetail | undefined> => {
+  try {
+    const json = await storage.getItem(messageId);
+    return json ? (JSON.parse(json) as MessageDetail) : undefined;
+  } catch {
+    return undefined;
+  }
+};
+
+export const downloadBody =
+  (id: string): AppThunk<Promise<MessageDetail>> =>
+  async (dispatch, getState, {services}) => {
+    const sessionToken = selectSessionToken(getState());
+    const revision = selectCacheRevision(getState());
+    const detail = await dispatch(
+      generatedApi.endpoints.getMessage.initiate(
+        {id},
+        {subscribe: false, forceRefetch: true},
+      ),
+    ).unwrap();
+    if (sessionToken === selectSessionToken(getState())) {
+      dispatch(messagesReceived({messages: [extractRow(detail)], revision}));
+      // A full disk must not prevent reading the message now.
+      await services.bodyStorage
+        .setItem(id, JSON.stringify(detail))
+        .catch(() => undefined);
+    }
+    return detail;
+  };
+
+/** A body never changes, so a stored one is downloaded again only to get a current row. */
+export const loadBody =
+  (id: string): AppThunk<Promise<MessageDetail>> =>
+  async (dispatch, getState, {services}) => {
+    const storedDetail = await readStoredBody(services.bodyStorage, id);
+    if (storedDetail && selectMessage(getState(), id)) {
+      return storedDetail;
+    }
+    try {
+      return await dispatch(downloadBody(id));
+    } catch (error) {
+      if (storedDetail && isNetworkError(error)) {
+        return storedDetail;
+      }
+      throw error;
+    }
+  };
