@@ -11,6 +11,7 @@ import {validationPipe} from './common/validation.pipe.js';
 import {Config} from './config/config.js';
 import {type AppOptions, ConfigModule} from './config/config.module.js';
 import {createDataSourceOptions} from './database/data-source-options.js';
+import {InsightsModule} from './insights/insights.module.js';
 import {JobsModule} from './jobs/jobs.module.js';
 import {MessagesModule} from './messages/messages.module.js';
 import {OperationsModule} from './operations/operations.module.js';
@@ -20,6 +21,8 @@ import {RemovalModule} from './removal/removal.module.js';
 import {RulesModule} from './rules/rules.module.js';
 import {SendModule} from './send/send.module.js';
 import {SettingsModule} from './settings/settings.module.js';
+import {SubscriptionsModule} from './subscriptions/subscriptions.module.js';
+import {SuggestionsModule} from './suggestions/suggestions.module.js';
 import {SyncModule} from './sync/sync.module.js';
 import {TriageModule} from './triage/triage.module.js';
 import {WatchModule} from './watch/watch.module.js';
@@ -43,11 +46,14 @@ import {WatchModule} from './watch/watch.module.js';
     SettingsModule,
     WatchModule,
     PushModule,
+    SubscriptionsModule,
     RemovalModule,
     TriageModule,
     SyncModule,
     ReadingModule,
     SendModule,
+    InsightsModule,
+    SuggestionsModule,
     RulesModule,
   ],
   providers: [

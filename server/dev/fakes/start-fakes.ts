@@ -10,6 +10,11 @@ import {toErrorResult} from './gmail/call-executor.js';
 import {createGmailRouter} from './gmail/gmail-router.js';
 import {createConsentRouter} from './google/consent-router.js';
 import {createOAuthRouter} from './google/oauth-router.js';
+import {
+  createAppStoreRouter,
+  createPlayRouter,
+} from './stores/store-api-routers.js';
+import {createStoreControlRouter} from './stores/store-control-router.js';
 
 export interface RunningFakes extends Fakes {
   url: string;
@@ -31,10 +36,15 @@ function createRequestHandler(fakes: Fakes): Express {
     .disable('etag')
     .use(cors(), express.json({limit: BODY_LIMIT}), express.urlencoded())
     .use(createGmailRouter(oauth, clock, latency))
+    .use(createAppStoreRouter(fakes.appStore))
+    .use(createPlayRouter(fakes.play))
     .use(createOAuthRouter(oauth, signer, latency))
     .use(createConsentRouter(oauth, gmail))
     .use(createExpoRouter(expo, latency))
+    .use(fakes.analysisModel.createRouter())
     .use(createControlRouter(fakes))
+    .use('/control/stores/appStore', createStoreControlRouter(fakes.appStore))
+    .use('/control/stores/play', createStoreControlRouter(fakes.play))
     .use(express.static(path.join(import.meta.dirname, 'console')))
     .use(sendError);
 }

@@ -59,6 +59,10 @@ export class Account {
   @Column('timestamptz', {nullable: true})
   watchExpiresAt: Date | null;
 
+  /** Null makes the suggestion run due at once. */
+  @Column('timestamptz', {nullable: true})
+  nextSuggestionsAt: Date | null;
+
   /** Null until Setup is complete. */
   @Column('timestamptz', {nullable: true})
   nextWatchRenewalAt: Date | null;
@@ -71,6 +75,10 @@ export class Account {
 
   @Column('timestamptz', {nullable: true})
   trialStartedAt: Date | null;
+
+  /** Time of the last push about the end of the trial or subscription. */
+  @Column('timestamptz', {nullable: true})
+  expiryWarnedAt: Date | null;
 
   /** Approximate time of the app's last authenticated request. */
   @Column('timestamptz')

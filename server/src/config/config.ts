@@ -1,15 +1,17 @@
 import {z} from 'zod';
 
+import {type BillingConfig, parseBillingConfig} from './billing-config.js';
+import {
+  commaSeparatedList,
+  parseEnvironment,
+  positiveInteger,
+  requiredString,
+} from './parse-environment.js';
 import {PRODUCTION_PROVIDER_URLS, type ProviderUrls} from './provider-urls.js';
 
 const ENCRYPTION_KEY_BYTE_COUNT = 32;
 
-const requiredString = z.string().trim().min(1);
-const positiveInteger = z.coerce.number().int().positive();
-const commaSeparatedUrls = z
-  .string()
-  .transform(value => value.split(',').map(item => item.trim()))
-  .pipe(z.array(z.url()));
+const commaSeparatedUrls = commaSeparatedList.pipe(z.array(z.url()));
 
 const environmentSchema = z
   .object({
@@ -41,6 +43,9 @@ const environmentSchema = z
     EXPO_ACCESS_TOKEN: requiredString.optional(),
     GMAIL_PUBSUB_TOPIC: requiredString.optional(),
     PUBSUB_SERVICE_ACCOUNT: z.email().optional(),
+    ANALYSIS_MODEL_URL: z.url().optional(),
+    ANALYSIS_MODEL_NAME: requiredString.default('default'),
+    ANALYSIS_MODEL_API_KEY: requiredString.optional(),
   })
   .refine(
     values => !values.GMAIL_PUBSUB_TOPIC || values.PUBSUB_SERVICE_ACCOUNT,
@@ -77,16 +82,14 @@ export abstract class Config {
   expoAccessToken: string | undefined;
   gmailPubsubTopic: string | undefined;
   pubsubServiceAccount: string | undefined;
+  billing: BillingConfig;
+  analysisModelUrl: string | undefined;
+  analysisModelName: string;
+  analysisModelApiKey: string | undefined;
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.safeParse(environment);
-  if (!result.success) {
-    throw new Error(
-      `Invalid environment variables:\n${z.prettifyError(result.error)}`,
-    );
-  }
-  const values = result.data;
+  const values = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
@@ -110,5 +113,9 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     gmailPubsubTopic: values.GMAIL_PUBSUB_TOPIC,
     pubsubServiceAccount: values.PUBSUB_SERVICE_ACCOUNT,
+    billing: parseBillingConfig(environment),
+    analysisModelUrl: values.ANALYSIS_MODEL_URL?.replace(/\/$/, ''),
+    analysisModelName: values.ANALYSIS_MODEL_NAME,
+    analysisModelApiKey: values.ANALYSIS_MODEL_API_KEY,
   };
 }
