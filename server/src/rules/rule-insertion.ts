@@ -47,13 +47,20 @@ export function findInsertionIndex(
 function createSenderSamples({conditions}: RuleCriteria): MessageFacts[] {
   return conditions
     .filter(({field}) => field === 'fromAddress' || field === 'fromDomain')
-    .map(({field, value}) => ({
-      fromAddress: field === 'fromDomain' ? `@${value}` : value,
-      subject: '',
-      receivedLabelIds: [],
-      toMeOnly: true,
-      threadIRepliedTo: false,
-      senderIsPriorRecipient: false,
-      containsSignInCode: false,
-    }));
+    .map(({field, value}) =>
+      createSampleMessage(field === 'fromDomain' ? `@${value}` : value),
+    );
+}
+
+/** A message sent only to the user, with no other trait that a condition can test. */
+export function createSampleMessage(fromAddress: string): MessageFacts {
+  return {
+    fromAddress,
+    subject: '',
+    receivedLabelIds: [],
+    toMeOnly: true,
+    threadIRepliedTo: false,
+    senderIsPriorRecipient: false,
+    containsSignInCode: false,
+  };
 }

@@ -21,14 +21,14 @@ const VOCABULARIES: Record<string, Vocabulary> = {
       '(verification|security|sign ?in|log ?in|authentication|2fa|two (factor|step)|reset) (code|passcode|pin)',
       '(one time|single use|temporary) (password|passcode|pin)',
       '(sign ?in|log ?in|magic) link',
-      `(code|link) ${WORDS}to (sign ?in|log ?in|verify)`,
+      `(code|link|${DIGITS}) ${WORDS}to (sign ?in|log ?in|verify)`,
       `(click|tap) ${WORDS}(below|here) to (sign|log) ?in`,
       `reset (your|the) ${WORDS}password`,
       'password (reset|recovery)|reset password|your otp',
     ],
     codePhrases: [
-      '(one time|single use) code',
-      `(your|this|following|confirmation) ${WORDS}(code|passcode)( is)?:? ${DIGITS}`,
+      '(one time|single use|confirmation) code',
+      `(your|this|following) ${WORDS}(code|passcode)( is)?:? ${DIGITS}`,
       `(enter (the )?code|otp( is)?):? ${DIGITS}`,
       `${DIGITS} is (your|the) ${WORDS}(code|passcode|otp)`,
     ],
@@ -44,6 +44,8 @@ const VOCABULARIES: Record<string, Vocabulary> = {
       'shipping',
       String.raw`\d+ off`,
       String.raw`save \W?\d+`,
+      'order',
+      'trip',
       'booking',
       'reservation',
       'flight',
@@ -158,6 +160,8 @@ const SIGN_IN_PATTERN = compilePattern('signInPhrases');
 const CODE_PATTERN = compilePattern('codePhrases');
 const OTHER_PURPOSE_PATTERN = compilePattern('otherPurposeWords');
 const PERCENTAGE_PATTERN = /\d ?%/;
+/** Fraud advice names a code without containing one. */
+const FRAUD_ADVICE_PATTERN = /\bnever ask [^.:!]*/g;
 
 /** True when the subject or snippet has a one-time code, a sign-in link or a password reset. */
 export function containsSignInCode({
@@ -169,7 +173,7 @@ export function containsSignInCode({
 }): boolean {
   const text = normalizeSearchText(
     `${subject}: ${snippet}`.replace(/\p{Pd}/gu, ' ').replaceAll('’', "'"),
-  );
+  ).replace(FRAUD_ADVICE_PATTERN, '');
   if (SIGN_IN_PATTERN.test(text)) {
     return true;
   }

@@ -40,16 +40,13 @@ export function findCandidateSenders(
 
 /** Orders by answered messages, then by whether the user has written to the sender, then by direct messages. */
 function rankSenders(messages: PreviewMessage[]): CandidateSender[] {
-  const entries = Array.from(
+  const senders = Array.from(
     Map.groupBy(messages, message => message.fromAddress),
     ([fromAddress, senderMessages]) => ({
-      sender: {
-        fromAddress,
-        fromName: senderMessages[0]?.fromName ?? '',
-        messageCount: senderMessages.length,
-        answeredCount: senderMessages.filter(message => message.isAnswered)
-          .length,
-      },
+      fromAddress,
+      fromName: senderMessages[0]?.fromName ?? '',
+      answeredCount: senderMessages.filter(message => message.isAnswered)
+        .length,
       isPriorRecipient: senderMessages.some(
         message => message.senderIsPriorRecipient,
       ),
@@ -57,8 +54,8 @@ function rankSenders(messages: PreviewMessage[]): CandidateSender[] {
     }),
   );
   return orderBy(
-    entries,
-    [({sender}) => sender.answeredCount, 'isPriorRecipient', 'directCount'],
+    senders,
+    ['answeredCount', 'isPriorRecipient', 'directCount'],
     ['desc', 'desc', 'desc'],
-  ).map(({sender}) => sender);
+  ).map(({fromName, fromAddress}) => ({fromName, fromAddress}));
 }

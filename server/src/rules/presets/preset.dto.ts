@@ -33,13 +33,8 @@ export const presetSelectionSchema = z
   .meta({id: 'PresetSelection'});
 export type PresetSelection = z.infer<typeof presetSelectionSchema>;
 
-const candidateSenderSchema = z
-  .object({
-    fromName: z.string(),
-    fromAddress: z.string(),
-    messageCount: z.int(),
-    answeredCount: z.int(),
-  })
+const candidateSenderSchema = messageSummarySchema
+  .pick({fromName: true, fromAddress: true})
   .meta({id: 'CandidateSender'});
 export type CandidateSender = z.infer<typeof candidateSenderSchema>;
 
