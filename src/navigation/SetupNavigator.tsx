@@ -1,6 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
 import {STACK_SCREEN_OPTIONS} from './screenOptions';
+import SetupNotificationsScreen from './screens/setup/SetupNotificationsScreen';
 import SetupScheduleScreen from './screens/setup/SetupScheduleScreen';
 import type {SetupStackParamList} from './types';
 
@@ -9,6 +10,10 @@ const Stack = createStackNavigator<SetupStackParamList>();
 const SetupNavigator = () => (
   <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
     <Stack.Screen name="SetupSchedule" component={SetupScheduleScreen} />
+    <Stack.Screen
+      name="SetupNotifications"
+      component={SetupNotificationsScreen}
+    />
   </Stack.Navigator>
 );
 

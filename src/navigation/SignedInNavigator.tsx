@@ -4,7 +4,10 @@ import SignedInEffects from './SignedInEffects';
 import TabNavigator from './TabNavigator';
 import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import ComposeScreen from './screens/compose/ComposeScreen';
+import YourWeekScreen from './screens/insights/YourWeekScreen';
 import MessageScreen from './screens/message/MessageScreen';
+import PresetsScreen from './screens/presets/PresetsScreen';
+import RuleEditorScreen from './screens/ruleEditor/RuleEditorScreen';
 import SearchScreen from './screens/search/SearchScreen';
 import type {SignedInStackParamList} from './types';
 
@@ -22,6 +25,9 @@ const SignedInNavigator = () => (
         options={{animation: 'slide_from_bottom', gestureEnabled: false}}
       />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+      <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="YourWeek" component={YourWeekScreen} />
     </Stack.Navigator>
     <SignedInEffects />
   </>

@@ -6,8 +6,11 @@ import {useTheme} from 'src/theme';
 
 import TabBarBackground from './TabBarBackground';
 import TabIcon from './TabIcon';
+import IntrayScreen from './screens/intray/IntrayScreen';
+import RulesScreen from './screens/rules/RulesScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
 import type {TabParamList} from './types';
+import {useIntrayTabOptions} from './useIntrayTabOptions';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -16,6 +19,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TabNavigator = () => {
   const {colors} = useTheme();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const nowOptions = useIntrayTabOptions('now');
+  const dailyOptions = useIntrayTabOptions('daily');
+  const weeklyOptions = useIntrayTabOptions('weekly');
 
   return (
     <Tab.Navigator
@@ -24,6 +30,7 @@ const TabNavigator = () => {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAccessibilityLabel: route.name,
+        tabBarButtonTestID: `tab-${route.name}`,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.tabBar, {height}],
@@ -32,6 +39,18 @@ const TabNavigator = () => {
           <TabIcon tabName={route.name} focused={focused} />
         ),
       })}>
+      <Tab.Screen name="Now" component={IntrayScreen} options={nowOptions} />
+      <Tab.Screen
+        name="Daily"
+        component={IntrayScreen}
+        options={dailyOptions}
+      />
+      <Tab.Screen
+        name="Weekly"
+        component={IntrayScreen}
+        options={weeklyOptions}
+      />
+      <Tab.Screen name="Rules" component={RulesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

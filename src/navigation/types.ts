@@ -5,7 +5,9 @@ import type {
 } from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
+import type {RuleDefinition} from 'src/apis/generatedApi';
 import type {DeliverySettings} from 'src/helpers/releaseSchedule';
+import type {RuleSource} from 'src/helpers/ruleDrafts';
 
 export type SetupStackParamList = {
   SetupSchedule: undefined;
@@ -28,6 +30,7 @@ export type SignedInStackParamList = {
     | {mode: 'new'; mailtoUrl?: string}
     | {mode: 'reply' | 'replyAll' | 'forward'; messageId: string};
   Search: undefined;
+  RuleEditor: RuleSource & {draft?: RuleDefinition};
   Presets: undefined;
   Paywall: undefined;
   YourWeek: undefined;

@@ -1,4 +1,4 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, isAnyOf} from '@reduxjs/toolkit';
 
 import {accountApi} from 'src/apis/accountApi';
 import type {Account, Settings} from 'src/apis/generatedApi';
@@ -22,7 +22,20 @@ type AccountState = {
 
 const initialState: AccountState = {account: null, settings: null};
 
-const {getAccount, getSettings, updateSettings} = accountApi.endpoints;
+const {endpoints} = accountApi;
+
+const isAccountResponse = isAnyOf(
+  endpoints.getAccount.matchFulfilled,
+  endpoints.completeSetup.matchFulfilled,
+  endpoints.syncAccount.matchFulfilled,
+  endpoints.removeLabels.matchFulfilled,
+  endpoints.resumeSorting.matchFulfilled,
+);
+
+const isSettingsResponse = isAnyOf(
+  endpoints.getSettings.matchFulfilled,
+  endpoints.updateSettings.matchFulfilled,
+);
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -35,13 +48,10 @@ export const accountSlice = createSlice({
           account.sortingState = 'reconnectRequired';
         }
       })
-      .addMatcher(getAccount.matchFulfilled, (state, action) => {
+      .addMatcher(isAccountResponse, (state, action) => {
         state.account = action.payload;
       })
-      .addMatcher(getSettings.matchFulfilled, (state, action) => {
-        state.settings = action.payload;
-      })
-      .addMatcher(updateSettings.matchFulfilled, (state, action) => {
+      .addMatcher(isSettingsResponse, (state, action) => {
         state.settings = action.payload;
       }),
 });

@@ -14,6 +14,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'mailCache',
   'openedMessages',
   'pendingActions',
+  'presetCard',
 ];
 
 // When a persisted slice changes shape, increment STATE_VERSION and add the

@@ -9,6 +9,7 @@ import {draftsSlice} from './drafts/draftsSlice';
 import {cacheSlice} from './mail/cacheSlice';
 import {loadSlice} from './mail/loadSlice';
 import {queueSlice} from './mail/queueSlice';
+import {presetCardSlice} from './presetCardSlice';
 import {pushSlice} from './push/pushSlice';
 import {sessionSlice, signedOut} from './sessionSlice';
 import {settingsChangesSlice} from './settingsChangesSlice';
@@ -22,6 +23,7 @@ const combinedReducer = combineReducers({
   mailLoads: loadSlice.reducer,
   openedMessages: openedMessagesSlice.reducer,
   pendingActions: queueSlice.reducer,
+  presetCard: presetCardSlice.reducer,
   push: pushSlice.reducer,
   session: sessionSlice.reducer,
   settingsChanges: settingsChangesSlice.reducer,

@@ -1,23 +1,15 @@
-import {useListIntraysQuery, useListMessagesQuery} from 'src/apis/generatedApi';
+import {useListIntraysQuery} from 'src/apis/generatedApi';
+import {useMessageQuery} from 'src/hooks/messages/useMessageQuery';
 
-const QUERY_OPTIONS = {refetchOnMountOrArgChange: true};
-
-/** Returns the first page of held messages, and how many are held in total. */
+/** Pages through the held messages of both intrays, and counts them all. */
 export const useHeldMessages = () => {
-  const messagesQuery = useListMessagesQuery(
-    {held: 'true', limit: 100},
-    QUERY_OPTIONS,
-  );
-  const {data: intrays} = useListIntraysQuery(undefined, QUERY_OPTIONS);
-  const messages = messagesQuery.data?.items ?? [];
+  const query = useMessageQuery({held: true});
+  const {data: intrays} = useListIntraysQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const heldCount = intrays
+    ? intrays.daily.heldCount + intrays.weekly.heldCount
+    : query.messages.length;
 
-  return {
-    messages,
-    heldCount: intrays
-      ? intrays.daily.heldCount + intrays.weekly.heldCount
-      : messages.length,
-    isLoading: messagesQuery.isLoading,
-    isError: messagesQuery.isError,
-    refetch: messagesQuery.refetch,
-  };
+  return {...query, heldCount};
 };

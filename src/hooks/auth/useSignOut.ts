@@ -7,15 +7,17 @@ import {
   buildSignOutConfirmation,
 } from 'src/helpers/accountConfirmations';
 import {selectAccount} from 'src/redux/accountSlice';
+import {selectDrafts} from 'src/redux/drafts/draftsSlice';
 import {useAppStore} from 'src/redux/hooks';
+import {selectPendingActionCount} from 'src/redux/mail/selectors';
 import {signedOut} from 'src/redux/sessionSlice';
 import type {RootState} from 'src/redux/store';
 
 const getConfirmation = (state: RootState) =>
   buildSignOutConfirmation({
     sortingState: selectAccount(state)?.sortingState,
-    pendingActionCount: state.pendingActions.length,
-    draftCount: state.drafts.length,
+    pendingActionCount: selectPendingActionCount(state),
+    draftCount: selectDrafts(state).length,
   });
 
 export const useSignOut = () => {

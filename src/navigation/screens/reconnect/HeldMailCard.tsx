@@ -1,12 +1,11 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Button from 'src/components/buttons/Button';
 import SkeletonRows from 'src/components/indicators/SkeletonRows';
-import Avatar from 'src/components/ui/Avatar';
+import MessageRow from 'src/components/messages/MessageRow';
 import Card from 'src/components/ui/Card';
-import ListRow from 'src/components/ui/ListRow';
 import Text from 'src/components/ui/Text';
-import {formatCount, formatNumber} from 'src/helpers/counts';
+import {formatCount} from 'src/helpers/counts';
 import {useHeldMessages} from 'src/hooks/account/useHeldMessages';
 import {spacing} from 'src/theme';
 
@@ -16,17 +15,16 @@ const formatTitle = (heldCount: number) => {
 };
 
 const HeldMailCard = () => {
-  const {messages, heldCount, isLoading, isError, refetch} = useHeldMessages();
-  const unlistedCount = heldCount - messages.length;
+  const {messages, heldCount, ...query} = useHeldMessages();
 
-  if (isLoading) {
+  if (query.isLoading) {
     return (
       <Card variant="plain">
-        <SkeletonRows rowCount={2} lineCount={2} />
+        <SkeletonRows rowCount={2} />
       </Card>
     );
   }
-  if (heldCount === 0 && !isError) return null;
+  if (messages.length === 0 && !query.hasError) return null;
 
   return (
     <Card variant="plain" style={styles.card}>
@@ -35,25 +33,26 @@ const HeldMailCard = () => {
         Waiting mail is safe in Gmail under Triage/Daily and Triage/Weekly.
         Reconnect to get it back in your inbox.
       </Text>
-      {messages.map(({id, fromName, fromAddress, subject}) => (
-        <ListRow
-          key={id}
-          leading={<Avatar name={fromName} address={fromAddress} size={36} />}
-          title={fromName || fromAddress}
-          subtitle={subject}
-        />
-      ))}
-      {messages.length > 0 && unlistedCount > 0 && (
-        <Text variant="secondary" color="textSecondary" centered>
-          and {formatNumber(unlistedCount)} more
-        </Text>
-      )}
-      {isError && (
+      <View style={styles.rows}>
+        {messages.map(message => (
+          <MessageRow key={message.id} message={message} showLocation />
+        ))}
+      </View>
+      {query.hasError && (
         <Button
           small
           label="Load the list again"
           variant="secondary"
-          onPress={refetch}
+          onPress={query.retry}
+        />
+      )}
+      {query.hasNextPage && !query.hasError && (
+        <Button
+          small
+          label="Show more"
+          variant="secondary"
+          busy={query.isLoadingNextPage}
+          onPress={query.loadNextPage}
         />
       )}
     </Card>
@@ -64,4 +63,6 @@ export default HeldMailCard;
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs},
+  // MessageRow has its own gutter.
+  rows: {marginHorizontal: -spacing.lg},
 });

@@ -5,6 +5,7 @@ import {useSheet} from 'src/contexts/SheetProvider';
 import {getGmailNotificationAdvice} from 'src/helpers/gmailNotificationAdvice';
 import {useAccount} from 'src/hooks/account/useAccount';
 import {useSettings} from 'src/hooks/account/useSettings';
+import {useNotificationSwitch} from 'src/hooks/settings/useNotificationSwitch';
 import {useTimeFormat} from 'src/hooks/time/useTimeFormat';
 
 import QuietHoursFields from './QuietHoursFields';
@@ -13,6 +14,7 @@ import SettingsForm from './SettingsForm';
 const NotificationsGroup = () => {
   const account = useAccount();
   const {settings, updateSettings} = useSettings();
+  const notificationSwitch = useNotificationSwitch();
   const {openSheet} = useSheet();
   const {formatTimeOfDay} = useTimeFormat();
   const {quietHoursEnabled, quietHoursStart, quietHoursEnd} = settings;
@@ -41,8 +43,8 @@ const NotificationsGroup = () => {
         trailing={
           <Toggle
             label="Notifications"
-            value={settings.pushEnabled}
-            onValueChange={pushEnabled => updateSettings({pushEnabled})}
+            value={notificationSwitch.isEnabled}
+            onValueChange={notificationSwitch.setEnabled}
           />
         }
       />

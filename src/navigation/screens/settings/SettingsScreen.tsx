@@ -1,11 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import Banner from 'src/components/ui/Banner';
+import OfflineBar from 'src/components/indicators/OfflineBar';
 import Screen from 'src/components/ui/Screen';
 import ScreenHeader from 'src/components/ui/ScreenHeader';
 import {useAccount} from 'src/hooks/account/useAccount';
-import {selectIsOnline} from 'src/redux/connectionSlice';
-import {useAppSelector} from 'src/redux/hooks';
 import {spacing} from 'src/theme';
 
 import AccountGroup from './AccountGroup';
@@ -15,7 +13,6 @@ import SortingOffBanner from './SortingOffBanner';
 
 const SettingsScreen = () => {
   const {emailAddress} = useAccount();
-  const isOnline = useAppSelector(selectIsOnline);
 
   return (
     <Screen
@@ -24,12 +21,7 @@ const SettingsScreen = () => {
       hasTabBar
       header={<ScreenHeader title="Settings" subtitle={emailAddress} />}>
       <View style={styles.content}>
-        {!isOnline && (
-          <Banner
-            icon="cloud-offline"
-            title="Offline. Changes need a connection."
-          />
-        )}
+        <OfflineBar />
         <SortingOffBanner />
         <DeliveryGroup />
         <NotificationsGroup />

@@ -1,0 +1,118 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {openTab, pressButton} from 'dev/testing/interactions';
+import {renderApp} from 'dev/testing/renderApp';
+import {queueMessageChange} from 'src/redux/mail/queueThunks';
+
+const renderSettings = async () => {
+  const app = await renderApp();
+  await openTab('Settings');
+  return app;
+};
+
+const confirmAction = async (rowLabel: string, confirmLabel: string) => {
+  await pressButton(rowLabel);
+  await pressButton(confirmLabel);
+};
+
+describe('Remove sorting labels', () => {
+  it('turns sorting off', async () => {
+    await renderSettings();
+
+    await confirmAction('Remove sorting labels', 'Remove labels');
+
+    expect(screen.getByText('Sorting is off')).toBeOnTheScreen();
+  });
+
+  it('does nothing when cancelled', async () => {
+    const {backend} = await renderSettings();
+
+    await confirmAction('Remove sorting labels', 'Cancel');
+
+    expect(backend.getRequests('DELETE /account/labels')).toEqual([]);
+  });
+
+  it('is reversed by Resume', async () => {
+    await renderSettings();
+    await confirmAction('Remove sorting labels', 'Remove labels');
+
+    await pressButton('Resume');
+
+    expect(screen.queryByText('Sorting is off')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Sign out', () => {
+  it('revokes the session and returns to Welcome', async () => {
+    const {backend} = await renderSettings();
+
+    await confirmAction('Sign out', 'Sign out');
+
+    expect(backend.getRequests('POST /auth/revoke')).toHaveLength(1);
+    expect(screen.getByText('Connect Gmail')).toBeOnTheScreen();
+  });
+
+  it('says that sorting continues', async () => {
+    await renderSettings();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/Sorting continues/)).toBeOnTheScreen();
+  });
+
+  it('counts the unsent actions', async () => {
+    const {getStore, setOnline} = await renderSettings();
+    await setOnline(false);
+    await act(
+      () =>
+        void getStore().dispatch(
+          queueMessageChange(['message-1'], {archived: true}),
+        ),
+    );
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/1 unsent action will be lost/)).toBeOnTheScreen();
+  });
+
+  it('works offline after a second confirmation', async () => {
+    const {setOnline} = await renderSettings();
+    await setOnline(false);
+
+    await confirmAction('Sign out', 'Sign out');
+    await pressButton('Sign out anyway');
+
+    expect(screen.getByText('Connect Gmail')).toBeOnTheScreen();
+  });
+});
+
+describe('Delete account data', () => {
+  it('warns that billing continues', async () => {
+    await renderSettings();
+
+    await pressButton('Delete account data');
+
+    expect(
+      screen.getByText(/until you cancel it in the store/),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes the account and returns to Welcome', async () => {
+    const {backend} = await renderSettings();
+
+    await confirmAction('Delete account data', 'Delete');
+
+    expect(backend.getRequests('DELETE /account')).toHaveLength(1);
+    expect(screen.getByText('Connect Gmail')).toBeOnTheScreen();
+  });
+
+  it('stays in Settings when the request fails', async () => {
+    const {backend} = await renderSettings();
+    backend.setFault('serverError', {route: 'DELETE /account'});
+
+    await confirmAction('Delete account data', 'Delete');
+
+    expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
+  });
+});
