@@ -426,7 +426,7 @@ export type ListSuggestionsApiArg = void;
 export type AcceptSuggestionApiResponse = /** status 201  */ Rule;
 export type AcceptSuggestionApiArg = {
   id: string;
-  body: SuggestionAcceptance;
+  body: RuleChanges;
 };
 export type DismissSuggestionApiResponse = unknown;
 export type DismissSuggestionApiArg = {
@@ -839,15 +839,12 @@ export type ConditionInput = {
   value?: string;
   negate?: boolean;
 };
-export type SuggestionAcceptance = {
-  /** Replaces the proposed rule when the user edited it. */
-  rule?: {
-    name: string;
-    matchMode?: MatchMode;
-    conditions: ConditionInput[];
-    targetIntray: Intray;
-    enabled?: boolean;
-  };
+export type RuleChanges = {
+  name?: string;
+  matchMode?: MatchMode;
+  conditions?: ConditionInput[];
+  targetIntray?: Intray;
+  enabled?: boolean;
 };
 export type PresetKey =
   | 'signInCodes'
@@ -887,8 +884,6 @@ export type MessageSummary = {
 export type CandidateSender = {
   fromName: string;
   fromAddress: string;
-  messageCount: number;
-  answeredCount: number;
 };
 export type PresetPreview = {
   /** Messages of the last 30 days: the notifications without rules. */
@@ -947,13 +942,6 @@ export type RulePreviewRequest = {
   correctedMessageId?: string;
   /** The rule being edited, which keeps its position. */
   id?: string;
-};
-export type RuleChanges = {
-  name?: string;
-  matchMode?: MatchMode;
-  conditions?: ConditionInput[];
-  targetIntray?: Intray;
-  enabled?: boolean;
 };
 export type HeldMatches = {
   /** Held messages that applying the rule would move. */
