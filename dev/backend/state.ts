@@ -2,6 +2,8 @@ import {FAKE_PUSH_TOKEN} from 'dev/services/FakePush';
 import type {Account, Settings} from 'src/apis/generatedApi';
 
 import {createSeedMessages} from './fixtures/messages';
+import {createSeedRules} from './fixtures/rules';
+import {createSuggestion} from './fixtures/suggestions';
 
 const createAccount = (): Account => ({
   id: '5b0c6f0e-7a3d-4c59-9d1e-2f8a41c7b603',
@@ -38,7 +40,9 @@ const createSettings = (): Settings => ({
 export const createSeedState = () => ({
   account: createAccount(),
   messages: createSeedMessages(),
+  rules: createSeedRules(),
   settings: createSettings(),
+  suggestions: [createSuggestion()],
 });
 
 export type BackendState = ReturnType<typeof createSeedState>;

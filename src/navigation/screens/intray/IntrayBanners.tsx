@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Intray} from 'src/apis/generatedApi';
 import UnsentDraftsBanner from 'src/navigation/screens/compose/UnsentDraftsBanner';
+import PresetRulesCard from 'src/navigation/screens/presets/PresetRulesCard';
 import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import {spacing} from 'src/theme';
 
@@ -22,6 +23,7 @@ const IntrayBanners = ({intray, hasMessages}: IntrayBannersProps) => (
     <UnsentDraftsBanner />
     <SortingOffBanner />
     <ImportProgressCard />
+    {intray === 'now' && <PresetRulesCard />}
     {intray !== 'now' && <NextReleaseCard intray={intray} />}
   </View>
 );

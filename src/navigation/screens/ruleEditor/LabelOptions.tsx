@@ -1,0 +1,26 @@
+import {useListGmailLabelsQuery} from 'src/apis/rulesApi';
+import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
+
+import SheetOptionList from './SheetOptionList';
+
+type LabelOptionsProps = {
+  selectedValue: string;
+  onChange: (labelId: string) => void;
+};
+
+const LabelOptions = (props: LabelOptionsProps) => {
+  const query = useListGmailLabelsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+
+  if (!query.data) return <QueryFallback query={query} />;
+
+  return (
+    <SheetOptionList
+      {...props}
+      options={query.data.items.map(({id, name}) => ({value: id, title: name}))}
+    />
+  );
+};
+
+export default LabelOptions;

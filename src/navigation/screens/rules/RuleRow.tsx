@@ -1,0 +1,107 @@
+import * as Haptics from 'expo-haptics';
+import {Pressable, View} from 'react-native';
+import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
+
+import type {Rule} from 'src/apis/generatedApi';
+import Touchable from 'src/components/buttons/Touchable';
+import Toggle from 'src/components/input/Toggle';
+import Icon from 'src/components/ui/Icon';
+import IconTile from 'src/components/ui/IconTile';
+import ListRow from 'src/components/ui/ListRow';
+import {formatRuleSummary} from 'src/helpers/ruleSummary';
+import {useLabelNames} from 'src/hooks/rules/useLabelNames';
+import {
+  INTRAY_ICONS,
+  INTRAY_NAMES,
+  MIN_TARGET_SIZE,
+  createThemedStyles,
+  spacing,
+} from 'src/theme';
+
+type RuleRowProps = {
+  rule: Rule;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+  onEnabledChange: (enabled: boolean) => void;
+  /** The screen reader's equivalent of a drag by one row. */
+  onMove: (offset: -1 | 1) => void;
+};
+
+const MOVE_UP_ACTION = {name: 'moveUp', label: 'Move up'};
+const MOVE_DOWN_ACTION = {name: 'moveDown', label: 'Move down'};
+
+const RuleRow = ({
+  rule,
+  isFirst,
+  isLast,
+  onPress,
+  onEnabledChange,
+  onMove,
+}: RuleRowProps) => {
+  const styles = useStyles();
+  const drag = useReorderableDrag();
+  const isDragged = useIsActive();
+  const {getLabelName} = useLabelNames(rule.conditions);
+  const {name, targetIntray, enabled} = rule;
+  const summary = formatRuleSummary(rule, getLabelName);
+
+  const startDrag = () => {
+    drag();
+    void Haptics.selectionAsync();
+  };
+
+  return (
+    <View style={[styles.row, isDragged && styles.dragged]}>
+      <Touchable
+        aria-label={`${name}, ${summary}, to ${INTRAY_NAMES[targetIntray]}`}
+        accessibilityActions={[
+          ...(isFirst ? [] : [MOVE_UP_ACTION]),
+          ...(isLast ? [] : [MOVE_DOWN_ACTION]),
+        ]}
+        onAccessibilityAction={({nativeEvent}) =>
+          onMove(nativeEvent.actionName === MOVE_UP_ACTION.name ? -1 : 1)
+        }
+        onPress={onPress}
+        onLongPress={startDrag}
+        style={styles.summary}>
+        <ListRow
+          leading={
+            <IconTile icon={INTRAY_ICONS[targetIntray]} tone={targetIntray} />
+          }
+          title={name}
+          subtitle={summary}
+        />
+      </Touchable>
+      <Toggle label={name} value={enabled} onValueChange={onEnabledChange} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        onPressIn={startDrag}
+        style={styles.handle}>
+        <Icon name="reorder-two-outline" color="textSecondary" />
+      </Pressable>
+    </View>
+  );
+};
+
+export default RuleRow;
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: 6,
+    backgroundColor: colors.background,
+  },
+  dragged: {backgroundColor: colors.surface},
+  summary: {flex: 1, paddingEnd: spacing.md},
+  handle: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TARGET_SIZE,
+  },
+}));

@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+
+import OfflineBar from 'src/components/indicators/OfflineBar';
+import SectionHeader from 'src/components/ui/SectionHeader';
+import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
+import SuggestionsSection from 'src/navigation/screens/suggestions/SuggestionsSection';
+import {spacing} from 'src/theme';
+
+type RulesListHeaderProps = {hasRules: boolean};
+
+const RulesListHeader = ({hasRules}: RulesListHeaderProps) => (
+  <View style={styles.header}>
+    <View style={styles.banners}>
+      <OfflineBar />
+      <SortingOffBanner />
+    </View>
+    <SuggestionsSection />
+    {hasRules && <SectionHeader title="My rules" />}
+  </View>
+);
+
+export default RulesListHeader;
+
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: spacing.lg},
+  banners: {gap: spacing.sm},
+});

@@ -1,0 +1,97 @@
+import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
+import {StyleSheet, View} from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+
+import RulesArtwork from 'src/components/artwork/RulesArtwork';
+import IconButton from 'src/components/buttons/IconButton';
+import EmptyState from 'src/components/ui/EmptyState';
+import Screen from 'src/components/ui/Screen';
+import ScreenHeader from 'src/components/ui/ScreenHeader';
+import SettingsGroup from 'src/components/ui/SettingsGroup';
+import SettingsRow from 'src/components/ui/SettingsRow';
+import {useRules} from 'src/hooks/rules/useRules';
+import type {TabScreenProps} from 'src/navigation/types';
+import {spacing} from 'src/theme';
+
+import QueryFallback from './QueryFallback';
+import RuleRow from './RuleRow';
+import RulesListHeader from './RulesListHeader';
+
+const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
+  const {query, rules, setRuleEnabled, moveRule} = useRules();
+  const paddingBottom = useBottomTabBarHeight();
+  const openEditor = (ruleId?: string) =>
+    navigation.navigate('RuleEditor', {ruleId});
+
+  const emptyState = query.data ? (
+    <EmptyState
+      artwork={<RulesArtwork />}
+      title="No rules yet."
+      description="Suggestions appear after about a week of mail."
+      action={{label: 'Write a rule', onPress: openEditor}}
+    />
+  ) : (
+    <View style={styles.fallback}>
+      <QueryFallback query={query} />
+    </View>
+  );
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <ScreenHeader title="Rules" subtitle="The first match wins">
+          <IconButton
+            icon="stats-chart-outline"
+            label="Your week"
+            size={22}
+            onPress={() => navigation.navigate('YourWeek')}
+          />
+          <IconButton
+            icon="add"
+            label="New rule"
+            size={28}
+            onPress={openEditor}
+          />
+        </ScreenHeader>
+      }>
+      <ReorderableList
+        data={rules}
+        keyExtractor={rule => rule.id}
+        shouldUpdateActiveItem
+        onReorder={({from, to}) => moveRule(from, to)}
+        renderItem={({item: rule, index}) => (
+          <RuleRow
+            rule={rule}
+            isFirst={index === 0}
+            isLast={index === rules.length - 1}
+            onPress={() => openEditor(rule.id)}
+            onEnabledChange={enabled => setRuleEnabled(rule.id, enabled)}
+            onMove={offset => moveRule(index, index + offset)}
+          />
+        )}
+        ListHeaderComponent={<RulesListHeader hasRules={rules.length > 0} />}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          <SettingsGroup>
+            <SettingsRow
+              icon="sparkles-outline"
+              label="Preset rules"
+              onPress={() => navigation.navigate('Presets')}
+            />
+          </SettingsGroup>
+        }
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={[styles.content, {paddingBottom}]}
+      />
+    </Screen>
+  );
+};
+
+export default RulesScreen;
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  fallback: {flexGrow: 1, paddingHorizontal: spacing.lg},
+  footer: {padding: spacing.lg},
+});
