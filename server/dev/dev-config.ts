@@ -42,10 +42,12 @@ export function createDevConfig({
     PUBSUB_SERVICE_ACCOUNT,
     ...environment,
   });
-  return {
-    ...config,
+  return Object.assign(config, {
     corsOrigins: appOrigins,
     providerUrls: {
+      appStore: `${fakesUrl}/app-store/Production`,
+      appStoreSandbox: `${fakesUrl}/app-store/Sandbox`,
+      play: `${fakesUrl}/`,
       expo: fakesUrl,
       googleAuthorization: fakesUrl + AUTHORIZATION_PATH,
       googleToken: `${fakesUrl}/token`,
@@ -53,5 +55,5 @@ export function createDevConfig({
       googleCertificates: `${fakesUrl}/oauth2/v1/certs`,
       gmail: `${fakesUrl}/`,
     },
-  };
+  } satisfies Partial<Config>);
 }

@@ -6,6 +6,7 @@ import {type DevConfigOptions, createDevConfig} from './dev-config.js';
 import type {FakesOptions} from './fakes/create-fakes.js';
 import {GMAIL_TOPIC_NAME} from './fakes/gmail/fake-gmail.js';
 import {type RunningFakes, startFakes} from './fakes/start-fakes.js';
+import {PLAY_TOPIC_NAME} from './fakes/stores/fake-play.js';
 import {type HttpListener, openHttpListener} from './http-listener.js';
 
 export interface DevStackOptions
@@ -35,10 +36,17 @@ export class DevStack {
       GMAIL_TOPIC_NAME,
       `${apiListener.url}/webhooks/gmail`,
     );
+    fakes.pubSub.subscribe(PLAY_TOPIC_NAME, `${apiListener.url}/webhooks/play`);
+    fakes.appStore.webhookUrl = `${apiListener.url}/webhooks/app-store`;
     const config = createDevConfig({
       ...options,
       apiUrl: apiListener.url,
       fakesUrl: fakes.url,
+      environment: {
+        ...(await fakes.appStore.getEnvironment()),
+        ...(await fakes.play.getEnvironment()),
+        ...options.environment,
+      },
     });
     const stack = new DevStack(fakes, config, apiListener);
     await stack.startApp();

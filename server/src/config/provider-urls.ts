@@ -3,6 +3,9 @@ export const PRODUCTION_PROVIDER_URLS = {
   googleToken: 'https://oauth2.googleapis.com/token',
   googleRevocation: 'https://oauth2.googleapis.com/revoke',
   googleCertificates: 'https://www.googleapis.com/oauth2/v1/certs',
+  appStore: 'https://api.storekit.apple.com',
+  appStoreSandbox: 'https://api.storekit-sandbox.apple.com',
+  play: 'https://androidpublisher.googleapis.com/',
   expo: 'https://exp.host',
   gmail: 'https://gmail.googleapis.com/',
 };

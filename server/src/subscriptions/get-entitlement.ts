@@ -6,32 +6,45 @@ export const TRIAL_DURATION_MS = 30 * DAY_MS;
 export interface Entitlement {
   /** `none` until the first rule is enabled. */
   status: 'none' | 'trial' | 'active' | 'expired';
+  /** When the rules will pause. Null while a subscription renews. */
   endsAt: Date | null;
   remainingDayCount: number | null;
 }
 
-export function getEntitlement(
-  trialStartedAt: Date | null,
-  subscription: Pick<Subscription, 'status' | 'expiresAt'> | null,
+function buildEntitlement(
+  status: Entitlement['status'],
+  endsAt: Date | null,
   now: Date,
 ): Entitlement {
-  const countDaysUntil = (endsAt: Date | null) =>
+  const remainingDayCount =
     endsAt &&
     Math.max(0, Math.ceil((endsAt.getTime() - now.getTime()) / DAY_MS));
+  return {status, endsAt, remainingDayCount};
+}
+
+export function getEntitlement(
+  trialStartedAt: Date | null,
+  subscription: Pick<
+    Subscription,
+    'status' | 'renewalState' | 'expiresAt'
+  > | null,
+  now: Date,
+): Entitlement {
+  const trialEndsAt =
+    trialStartedAt && addMilliseconds(trialStartedAt, TRIAL_DURATION_MS);
 
   if (subscription?.status === 'active') {
-    const endsAt = subscription.expiresAt;
-    return {
-      status: 'active',
-      endsAt,
-      remainingDayCount: countDaysUntil(endsAt),
-    };
+    const {renewalState, expiresAt} = subscription;
+    const endsAt =
+      trialEndsAt && trialEndsAt > expiresAt ? trialEndsAt : expiresAt;
+    return buildEntitlement(
+      'active',
+      renewalState === 'renewing' ? null : endsAt,
+      now,
+    );
   }
-  if (!trialStartedAt) {
-    return {status: 'none', endsAt: null, remainingDayCount: null};
+  if (trialEndsAt && now < trialEndsAt) {
+    return buildEntitlement('trial', trialEndsAt, now);
   }
-  const endsAt = addMilliseconds(trialStartedAt, TRIAL_DURATION_MS);
-  return now < endsAt
-    ? {status: 'trial', endsAt, remainingDayCount: countDaysUntil(endsAt)}
-    : {status: 'expired', endsAt: null, remainingDayCount: null};
+  return buildEntitlement(trialEndsAt ? 'expired' : 'none', null, now);
 }

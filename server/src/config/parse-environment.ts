@@ -1,0 +1,20 @@
+import {z} from 'zod';
+
+export const requiredString = z.string().trim().min(1);
+export const positiveInteger = z.coerce.number().int().positive();
+export const commaSeparatedList = z
+  .string()
+  .transform(value => value.split(',').map(item => item.trim()));
+
+export function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(
+      `Invalid environment variables:\n${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+}
