@@ -56,10 +56,7 @@ function planStandalonePushes(
   });
 }
 
-function planBadgePush(
-  unsentEntries: JoinedEntry[],
-  unreadCount: number,
-): PlannedPush[] {
+function planBadgePush(unsentEntries: JoinedEntry[]): PlannedPush[] {
   const updates = unsentEntries.flatMap(({id, event}) =>
     event.kind === 'badge' ? [{id, ...event}] : [],
   );
@@ -72,7 +69,7 @@ function planBadgePush(
   return [
     {
       entryIds: updates.map(update => update.id),
-      content: buildBadgePush(unreadCount, clearedMessageIds),
+      content: buildBadgePush(clearedMessageIds),
     },
   ];
 }
@@ -92,7 +89,7 @@ export function planPushes(
   const pushes = [
     ...planMessagePushes(dueEntries, recipient.hidePushContent, now),
     ...planStandalonePushes(unsentEntries, recipient, now),
-    ...planBadgePush(unsentEntries, recipient.unreadCount),
+    ...planBadgePush(unsentEntries),
   ];
   const plannedIds = pushes.flatMap(push => push.entryIds);
   return {

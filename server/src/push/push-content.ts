@@ -159,18 +159,14 @@ export function buildExpiryWarningPush(
   });
 }
 
-/** Shows nothing: it wakes the app, which sets the badge and dismisses notifications. */
-export function buildBadgePush(
-  unreadCount: number,
-  clearedMessageIds: string[],
-): PushContent {
+/** Shows nothing. The system applies its badge and wakes the app, which dismisses notifications. */
+export function buildBadgePush(clearedMessageIds: string[]): PushContent {
   return {
     contentAvailable: true,
     priority: 'normal',
     ttl: TTL_SECONDS,
     data: {
       kind: 'badge',
-      unreadCount,
       clearedMessageIds: clearedMessageIds.slice(-MAX_MESSAGE_ID_COUNT),
     },
   };
