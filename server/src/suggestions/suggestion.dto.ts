@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {ruleDefinitionSchema, ruleDraftSchema} from '../rules/rule.dto.js';
+import {ruleDefinitionSchema} from '../rules/rule.dto.js';
 import {SUGGESTION_STATUSES, type Suggestion} from './suggestion.entity.js';
 
 export const suggestionIdSchema = z.uuid();
@@ -26,16 +26,6 @@ export const suggestionListSchema = z
   .object({items: z.array(suggestionSchema)})
   .meta({id: 'SuggestionList'});
 export type SuggestionListDto = z.infer<typeof suggestionListSchema>;
-
-export const suggestionAcceptanceSchema = z
-  .object({
-    rule: ruleDraftSchema
-      .optional()
-      .describe('Replaces the proposed rule when the user edited it.'),
-  })
-  .meta({id: 'SuggestionAcceptance'})
-  .default({});
-export type SuggestionAcceptance = z.infer<typeof suggestionAcceptanceSchema>;
 
 export function mapSuggestion(suggestion: Suggestion): SuggestionDto {
   return {

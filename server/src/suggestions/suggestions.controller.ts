@@ -7,11 +7,14 @@ import {
 
 import type {Account} from '../accounts/account.entity.js';
 import {CurrentAccount} from '../auth/auth.decorators.js';
-import {type RuleDto, ruleSchema} from '../rules/rule.dto.js';
 import {
-  type SuggestionAcceptance,
+  type RuleChanges,
+  type RuleDto,
+  ruleChangesSchema,
+  ruleSchema,
+} from '../rules/rule.dto.js';
+import {
   type SuggestionListDto,
-  suggestionAcceptanceSchema,
   suggestionIdSchema,
   suggestionListSchema,
 } from './suggestion.dto.js';
@@ -34,10 +37,9 @@ export class SuggestionsController {
   acceptSuggestion(
     @CurrentAccount() account: Account,
     @Param('id', {schema: suggestionIdSchema}) id: string,
-    @Body({schema: suggestionAcceptanceSchema})
-    acceptance: SuggestionAcceptance,
+    @Body({schema: ruleChangesSchema.optional()}) changes?: RuleChanges,
   ): Promise<RuleDto> {
-    return this.suggestionsService.acceptSuggestion(account.id, id, acceptance);
+    return this.suggestionsService.acceptSuggestion(account.id, id, changes);
   }
 
   @Post(':id/dismiss')

@@ -4,15 +4,11 @@ import {DataSource, type EntityManager, In} from 'typeorm';
 import {lockAccount} from '../accounts/lock-account.js';
 import {ApiError} from '../common/api-error.js';
 import {Clock} from '../config/clock.js';
-import {type RuleDto, mapRule} from '../rules/rule.dto.js';
+import {type RuleChanges, type RuleDto, mapRule} from '../rules/rule.dto.js';
 import {Rule} from '../rules/rule.entity.js';
 import {RulesService} from '../rules/rules.service.js';
 import {isSenderRule} from './is-sender-rule.js';
-import {
-  type SuggestionAcceptance,
-  type SuggestionListDto,
-  mapSuggestion,
-} from './suggestion.dto.js';
+import {type SuggestionListDto, mapSuggestion} from './suggestion.dto.js';
 import {Suggestion, type SuggestionStatus} from './suggestion.entity.js';
 
 @Injectable()
@@ -44,11 +40,14 @@ export class SuggestionsService {
     };
   }
 
-  /** The rule takes the suggestion's id, so a repeated request creates no second rule. */
+  /**
+   * Inserts the proposed rule with the user's `changes`. The rule takes the suggestion's id,
+   * so a repeated request creates no second rule.
+   */
   acceptSuggestion(
     accountId: string,
     suggestionId: string,
-    acceptance: SuggestionAcceptance,
+    changes?: RuleChanges,
   ): Promise<RuleDto> {
     return this.dataSource.transaction(async manager => {
       const {id, proposedRule} = await this.resolveSuggestion(
@@ -58,7 +57,8 @@ export class SuggestionsService {
         'accepted',
       );
       const rule = await this.rulesService.insertRule(manager, accountId, {
-        ...(acceptance.rule ?? proposedRule),
+        ...proposedRule,
+        ...changes,
         id,
         origin: 'suggestion',
       });

@@ -104,20 +104,18 @@ describe('a pending suggestion', () => {
       targetIntray: 'daily',
     };
 
-    await acceptSuggestion({rule});
+    await acceptSuggestion(rule);
 
     expect(await listRules()).toMatchObject([rule]);
     expect(await listSuggestions(account)).toEqual([]);
   });
 
   it('rejects an invalid edited rule with field errors', async () => {
-    const response = await acceptSuggestion({
-      rule: {...suggestion.proposedRule, name: ''},
-    });
+    const response = await acceptSuggestion({name: ''});
 
     expect(response).toMatchObject({
       status: 400,
-      body: {fieldErrors: {'rule.name': 'Give this rule a name'}},
+      body: {fieldErrors: {name: 'Give this rule a name'}},
     });
   });
 

@@ -1,0 +1,36 @@
+import {useGetWeekInsightsQuery} from 'src/apis/insightsApi';
+import RulesArtwork from 'src/components/artwork/RulesArtwork';
+import OfflineBar from 'src/components/indicators/OfflineBar';
+import EmptyState from 'src/components/ui/EmptyState';
+import Screen from 'src/components/ui/Screen';
+import StackHeader from 'src/components/ui/StackHeader';
+import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
+import type {SignedInScreenProps} from 'src/navigation/types';
+
+import WeekSummary from './WeekSummary';
+
+const YourWeekScreen = ({navigation}: SignedInScreenProps<'YourWeek'>) => {
+  const query = useGetWeekInsightsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const week = query.data;
+
+  return (
+    <Screen
+      scrollable
+      padded
+      header={<StackHeader title="Your week" onBack={navigation.goBack} />}>
+      {week ? <OfflineBar /> : <QueryFallback query={query} />}
+      {week && week.messageCount > 0 && <WeekSummary week={week} />}
+      {week?.messageCount === 0 && (
+        <EmptyState
+          artwork={<RulesArtwork />}
+          title="Nothing sorted this week."
+          description="Once your rules sort new mail, you’ll see how many interruptions they saved you."
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default YourWeekScreen;
