@@ -1,6 +1,7 @@
 import type {FetchBaseQueryError} from '@reduxjs/toolkit/query';
 
 import {loadBody} from 'src/redux/bodies/bodyThunks';
+import type {AppDispatch} from 'src/redux/store';
 
 import {type MessageDetail, generatedApi} from './generatedApi';
 
@@ -8,7 +9,8 @@ export const readingApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     /** `getMessage`, through the bodies stored on the device. */
     loadMessage: build.query<MessageDetail, string>({
-      queryFn: async (messageId, {dispatch}) => {
+      queryFn: async (messageId, api) => {
+        const dispatch = api.dispatch as AppDispatch;
         try {
           return {data: await dispatch(loadBody(messageId))};
         } catch (error) {

@@ -9,7 +9,7 @@ import {parseRecipients} from './parse-recipients.js';
 const MAX_RECIPIENT_COUNT = 500;
 const MAX_RECIPIENT_TEXT_LENGTH = 100_000;
 const MAX_SUBJECT_LENGTH = 1100;
-const MAX_BODY_LENGTH = 200_000;
+const MAX_BODY_LENGTH = 100_000;
 const RECIPIENT_LIMIT_MESSAGE = `An email can go to at most ${MAX_RECIPIENT_COUNT} people`;
 
 const getAddressKey = ({address}: MailAddress) => address.toLowerCase();
@@ -55,7 +55,6 @@ export const sendRequestSchema = z
     replyToMessageId: messageIdSchema.optional(),
     forwardMessageId: messageIdSchema.optional(),
   })
-  .meta({id: 'SendRequest'})
   .transform(({cc = [], ...request}) => ({
     ...request,
     cc: differenceBy(cc, request.to, getAddressKey),
@@ -71,7 +70,8 @@ export const sendRequestSchema = z
   .refine(request => !request.replyToMessageId || !request.forwardMessageId, {
     path: ['forwardMessageId'],
     message: 'Cannot be combined with replyToMessageId',
-  });
+  })
+  .meta({id: 'SendRequest'});
 export type SendRequest = z.infer<typeof sendRequestSchema>;
 
 export const sendResultSchema = z

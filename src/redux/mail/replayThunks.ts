@@ -74,7 +74,7 @@ const requestAction =
     switch (action.kind) {
       case 'send': {
         const args = {
-          body: action.payload.request,
+          sendRequest: action.payload.request,
           'Idempotency-Key': action.id,
         };
         const response = await dispatch(

@@ -158,6 +158,7 @@ class BodySanitizer {
         .replace(/(?<=height: ?)[\d.]+[dsl]?vh\b/gi, 'auto')
         // The app chooses the colours for dark mode.
         .replace(/prefers-color-scheme\s*:\s*dark/gi, 'max-width:0')
+        .replace(/(?<!-)(color\s*:[^;!]{1,50})!\s*important/gi, '$1')
     );
   }
 }
