@@ -19,7 +19,8 @@ import {SortingService} from '../sorting/sorting.service.js';
 import {enqueueSync} from '../sync/sync.queue.js';
 import {getImportPeriodStart} from './import-period.js';
 
-const READ_CONCURRENCY = 10;
+/** Together with the sync's reads, below the 30 at which Gmail starts to throttle. */
+const READ_CONCURRENCY = 14;
 const SKIPPED_LABEL_IDS = [SPAM, TRASH, 'DRAFT', 'CHAT'];
 
 function isReceivedMail({labelIds}: MessageMetadata): boolean {

@@ -24,6 +24,7 @@ import {type MessageIntray, messageIntraySchema} from './intray.js';
   where: 'NOT archived AND NOT trashed AND NOT unlisted',
 })
 @Index('message_search_index', {synchronize: false})
+@Index('message_search_characters_index', {synchronize: false})
 @Index('message_retention_index', ['receivedAt'], {where: 'archived'})
 export class Message {
   @PrimaryColumn('uuid')

@@ -1,6 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {uniq} from 'es-toolkit';
-import {And, DataSource, IsNull, Like, Not} from 'typeorm';
+import {DataSource, IsNull, Not} from 'typeorm';
 
 import {type ListCursor, formatCursor, parseCursor} from './list-cursor.js';
 import {
@@ -11,16 +10,7 @@ import {
 import type {MessageListQuery, MessagePageDto} from './message-list.dto.js';
 import {mapMessage} from './message.dto.js';
 import {Message} from './message.entity.js';
-import {normalizeSearchText} from './normalize-search-text.js';
-
-function createSearchCondition(query: string): MessageCondition {
-  const words = uniq(normalizeSearchText(query).split(' '));
-  const patterns = words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return {
-    trashed: false,
-    searchText: And(...patterns.map(pattern => Like(pattern))),
-  };
-}
+import {createSearchCondition} from './search-condition.js';
 
 function createFilter(
   accountId: string,

@@ -34,7 +34,7 @@ describe('health checks', () => {
   });
 
   it('fails only readiness when the database does not answer', async () => {
-    server = await startTestServer({environment: {LOG_LEVEL: 'silent'}});
+    server = await startTestServer();
     vi.spyOn(server.dataSource, 'query').mockRejectedValue(
       new Error('Connection refused'),
     );

@@ -1,6 +1,6 @@
 import type {MigrationInterface, QueryRunner} from 'typeorm';
 
-/** Written by hand: TypeORM cannot declare an index with an operator class. */
+/** Written by hand: TypeORM cannot declare an index's operator class or expression. */
 export class AddSearchIndex1799600001000 implements MigrationInterface {
   name = 'AddSearchIndex1799600001000';
 
@@ -11,9 +11,13 @@ export class AddSearchIndex1799600001000 implements MigrationInterface {
     await queryRunner.query(
       'CREATE INDEX "message_search_index" ON "message" USING gin ("accountId", "searchText" gin_trgm_ops)',
     );
+    await queryRunner.query(
+      'CREATE INDEX "message_search_characters_index" ON "message" USING gin ("accountId", string_to_array("searchText", NULL))',
+    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query('DROP INDEX "message_search_characters_index"');
     await queryRunner.query('DROP INDEX "message_search_index"');
   }
 }
