@@ -15,6 +15,10 @@ const config: ExpoConfig = {
     icon: {light: './assets/icon.png', dark: './assets/icon-dark.png'},
     bundleIdentifier: APPLICATION_ID,
     config: {usesNonExemptEncryption: false},
+    // Lets the notification for a sign-in code through a Focus.
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -49,6 +53,15 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', {faceIDPermission: false}],
     'expo-web-browser',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#B81F76',
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
+    'expo-iap',
     '@react-native-community/datetimepicker',
   ],
   extra: {eas: {projectId: process.env.EAS_PROJECT_ID}},

@@ -1,5 +1,5 @@
 import {FAKE_PUSH_TOKEN} from 'dev/services/FakePush';
-import type {Account, Settings} from 'src/apis/generatedApi';
+import type {Account, Settings, Subscription} from 'src/apis/generatedApi';
 
 import {createSeedMessages} from './fixtures/messages';
 import {createSeedRules} from './fixtures/rules';
@@ -42,6 +42,7 @@ export const createSeedState = () => ({
   messages: createSeedMessages(),
   rules: createSeedRules(),
   settings: createSettings(),
+  subscription: null as Subscription | null,
   suggestions: [createSuggestion()],
 });
 

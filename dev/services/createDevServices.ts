@@ -4,9 +4,11 @@ import type {DeviceServices} from 'src/services/deviceServices';
 import {nativeServices} from 'src/services/native/nativeServices';
 
 import {devConfig} from '../devConfig';
+import {FakeBilling} from './FakeBilling';
 import WebHtmlView from './WebHtmlView';
 import {WebPush} from './WebPush';
 import WebTimePicker from './WebTimePicker';
+import {createSandboxBilling} from './createSandboxBilling';
 import {createWebAuthSession} from './webAuthSession';
 import {webBodyStorage} from './webBodyStorage';
 import {webFileSharing} from './webFileSharing';
@@ -23,7 +25,14 @@ const createWebServices = (): Partial<DeviceServices> => ({
   TimePicker: WebTimePicker,
 });
 
+// `npm run dev:app` serves only the in-memory backend, at both URLs.
+const hasProviderFakes = devConfig.fakesUrl !== devConfig.apiUrl;
+
 export const createDevServices = (): DeviceServices => ({
   ...nativeServices,
+  // Also on a phone: the development server cannot verify a real store's tokens.
+  billing: hasProviderFakes
+    ? createSandboxBilling(devConfig.fakesUrl)
+    : new FakeBilling(),
   ...(Platform.OS === 'web' && createWebServices()),
 });

@@ -1,3 +1,4 @@
+import {FakeBilling} from 'dev/services/FakeBilling';
 import {FakePush} from 'dev/services/FakePush';
 import type {DeviceServices} from 'src/services/deviceServices';
 
@@ -12,6 +13,7 @@ export type TestServices = ReturnType<typeof createTestServices>;
 export const createTestServices = () =>
   ({
     authSession: createTestAuthSession(),
+    billing: new FakeBilling(),
     bodyStorage: createTestBodyStorage(),
     browser: {openUrl: jest.fn<Promise<void>, [string]>().mockResolvedValue()},
     fileSharing: createTestFileSharing(),

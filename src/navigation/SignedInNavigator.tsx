@@ -6,6 +6,7 @@ import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import ComposeScreen from './screens/compose/ComposeScreen';
 import YourWeekScreen from './screens/insights/YourWeekScreen';
 import MessageScreen from './screens/message/MessageScreen';
+import PaywallScreen from './screens/paywall/PaywallScreen';
 import PresetsScreen from './screens/presets/PresetsScreen';
 import RuleEditorScreen from './screens/ruleEditor/RuleEditorScreen';
 import SearchScreen from './screens/search/SearchScreen';
@@ -27,6 +28,11 @@ const SignedInNavigator = () => (
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
       <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{animation: 'slide_from_bottom', gestureEnabled: false}}
+      />
       <Stack.Screen name="YourWeek" component={YourWeekScreen} />
     </Stack.Navigator>
     <SignedInEffects />

@@ -28,3 +28,6 @@ export const connectionSlice = createSlice({
 export const {connectionChanged, appActivityChanged} = connectionSlice.actions;
 
 export const {selectIsOnline, selectIsAppActive} = connectionSlice.selectors;
+
+export const selectIsActiveAndOnline = (state: {connection: ConnectionState}) =>
+  selectIsAppActive(state) && selectIsOnline(state);

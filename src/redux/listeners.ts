@@ -2,6 +2,7 @@ import {addBodyListeners} from './bodies/bodyListeners';
 import {addConnectionListeners} from './connectionListeners';
 import {addLoadListeners} from './mail/loadListeners';
 import {addReplayListeners} from './mail/replayListeners';
+import {addPushListeners} from './push/pushListeners';
 import {addSessionListeners} from './sessionListeners';
 import type {AppStartListening} from './store';
 
@@ -9,6 +10,7 @@ export const addListeners = (startListening: AppStartListening): void => {
   addBodyListeners(startListening);
   addConnectionListeners(startListening);
   addLoadListeners(startListening);
+  addPushListeners(startListening);
   addReplayListeners(startListening);
   addSessionListeners(startListening);
 };

@@ -14,6 +14,7 @@ import type {DeviceServices} from 'src/services/deviceServices';
 
 import {addListeners} from './listeners';
 import {persistConfig} from './persistence';
+import {createPushHandlers} from './push/createPushHandlers';
 import {rootReducer} from './rootReducer';
 import {restoreSession} from './sessionThunks';
 
@@ -60,5 +61,6 @@ export const createAppStore = (dependencies: AppDependencies) => {
   });
 
   persistStore(store, null, () => void store.dispatch(restoreSession()));
+  dependencies.services.push.registerHandlers(createPushHandlers(store));
   return store;
 };

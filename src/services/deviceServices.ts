@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {AuthSessionService} from './authSession';
+import type {BillingService} from './billing';
 import type {BodyStorageService} from './bodyStorage';
 import type {BrowserService} from './browser';
 import type {FileSharingService} from './fileSharing';
@@ -13,6 +14,7 @@ import type {TimePickerProps} from './timePicker';
 /** The device capabilities that an entry point hands to the app. */
 export type DeviceServices = {
   authSession: AuthSessionService;
+  billing: BillingService;
   bodyStorage: BodyStorageService;
   browser: BrowserService;
   fileSharing: FileSharingService;

@@ -6,6 +6,7 @@ import {messageRoutes} from './messages';
 import {readingRoutes} from './reading';
 import {ruleRoutes} from './rules';
 import {settingsRoutes} from './settings';
+import {subscriptionRoutes} from './subscription';
 import {suggestionRoutes} from './suggestions';
 
 export const routes: Routes = {
@@ -16,5 +17,6 @@ export const routes: Routes = {
   ...readingRoutes,
   ...ruleRoutes,
   ...settingsRoutes,
+  ...subscriptionRoutes,
   ...suggestionRoutes,
 };

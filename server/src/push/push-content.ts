@@ -88,7 +88,7 @@ export function buildMessagePush(
     channelId: 'now',
     categoryId: 'message',
     interruptionLevel: message.containsSignInCode ? 'time-sensitive' : 'active',
-    data: {kind: 'message', messageId: message.id, version: message.version},
+    data: {kind: 'message', messageId: message.id},
   });
 }
 

@@ -31,7 +31,7 @@ export class PushOutbox {
               "reconnectRequiredAt" IS NOT NULL AS "reconnectRequired",
               (SELECT count(*)::int FROM message
                 WHERE message."accountId" = $1 AND intray IN ('now', 'unsorted')
-                  AND unread AND NOT archived AND NOT trashed) AS "unreadCount"
+                  AND unread AND NOT archived AND NOT trashed AND NOT unlisted) AS "unreadCount"
          FROM settings JOIN account ON account.id = settings."accountId"
         WHERE account.id = $1`,
       [accountId],

@@ -2,6 +2,7 @@ import type {DeviceServices} from '../deviceServices';
 import NativeHtmlView from './NativeHtmlView';
 import NativeTimePicker from './NativeTimePicker';
 import {nativeAuthSession} from './nativeAuthSession';
+import {nativeBilling} from './nativeBilling';
 import {nativeBodyStorage} from './nativeBodyStorage';
 import {nativeBrowser} from './nativeBrowser';
 import {nativeFileSharing} from './nativeFileSharing';
@@ -11,6 +12,7 @@ import {nativeSecureStorage} from './nativeSecureStorage';
 
 export const nativeServices: DeviceServices = {
   authSession: nativeAuthSession,
+  billing: nativeBilling,
   bodyStorage: nativeBodyStorage,
   browser: nativeBrowser,
   fileSharing: nativeFileSharing,

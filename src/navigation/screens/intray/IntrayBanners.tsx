@@ -3,12 +3,14 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Intray} from 'src/apis/generatedApi';
 import UnsentDraftsBanner from 'src/navigation/screens/compose/UnsentDraftsBanner';
+import EntitlementBanner from 'src/navigation/screens/paywall/EntitlementBanner';
 import PresetRulesCard from 'src/navigation/screens/presets/PresetRulesCard';
 import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import {spacing} from 'src/theme';
 
 import ImportProgressCard from './ImportProgressCard';
 import NextReleaseCard from './NextReleaseCard';
+import PushPermissionBanner from './PushPermissionBanner';
 import RefreshErrorBanner from './RefreshErrorBanner';
 
 type IntrayBannersProps = {
@@ -22,6 +24,8 @@ const IntrayBanners = ({intray, hasMessages}: IntrayBannersProps) => (
     {hasMessages && <RefreshErrorBanner intray={intray} />}
     <UnsentDraftsBanner />
     <SortingOffBanner />
+    {intray === 'now' && <EntitlementBanner urgentOnly />}
+    {intray === 'now' && <PushPermissionBanner />}
     <ImportProgressCard />
     {intray === 'now' && <PresetRulesCard />}
     {intray !== 'now' && <NextReleaseCard intray={intray} />}

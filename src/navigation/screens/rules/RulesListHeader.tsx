@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import OfflineBar from 'src/components/indicators/OfflineBar';
 import SectionHeader from 'src/components/ui/SectionHeader';
+import EntitlementBanner from 'src/navigation/screens/paywall/EntitlementBanner';
 import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import SuggestionsSection from 'src/navigation/screens/suggestions/SuggestionsSection';
 import {spacing} from 'src/theme';
@@ -13,6 +14,7 @@ const RulesListHeader = ({hasRules}: RulesListHeaderProps) => (
     <View style={styles.banners}>
       <OfflineBar />
       <SortingOffBanner />
+      <EntitlementBanner />
     </View>
     <SuggestionsSection />
     {hasRules && <SectionHeader title="My rules" />}

@@ -3,6 +3,7 @@ import SettingsRow from 'src/components/ui/SettingsRow';
 import {useAccountDeletion} from 'src/hooks/account/useAccountDeletion';
 import {useSortingControls} from 'src/hooks/account/useSortingControls';
 import {useSignOut} from 'src/hooks/auth/useSignOut';
+import SubscriptionRow from 'src/navigation/screens/paywall/SubscriptionRow';
 
 const AccountGroup = () => {
   const {isSortingOff, isRemoving, confirmLabelRemoval} = useSortingControls();
@@ -11,6 +12,7 @@ const AccountGroup = () => {
 
   return (
     <SettingsGroup title="Account">
+      <SubscriptionRow />
       {!isSortingOff && (
         <SettingsRow
           icon="pricetags-outline"
