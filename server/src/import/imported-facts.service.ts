@@ -34,7 +34,7 @@ export class ImportedFactsService {
       .filter(
         message => !isEqual(pick(message, FACT_COLUMNS), getFacts(message)),
       )
-      .map(message => ({...message, ...getFacts(message)}));
+      .map(message => Object.assign(message, getFacts(message)));
     await saveMessageStates(manager, correctedMessages);
 
     const context = await this.sortingService.loadContext(manager, account);

@@ -4,6 +4,7 @@ import {DataSource, IsNull} from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
 import {Clock} from '../config/clock.js';
+import {mapSettings} from '../settings/settings.dto.js';
 import {Settings} from '../settings/settings.entity.js';
 import {computeNextRelease} from '../triage/compute-next-release.js';
 import type {
@@ -44,7 +45,7 @@ export class IntraysService {
       }),
       this.countMessages(account.id),
     ]);
-    const schedule = {...settings, timezone: account.timezone};
+    const schedule = mapSettings(settings, account.timezone);
     const summarizeIntray = (intray: ScheduledIntray): IntraySummaryDto => ({
       ...sumCounts(rows, [intray]),
       nextReleaseAt: computeNextRelease(
