@@ -5,7 +5,7 @@ import {Account} from '../accounts/account.entity.js';
 import {lockAccount} from '../accounts/lock-account.js';
 import {ApiError} from '../common/api-error.js';
 import {Clock} from '../config/clock.js';
-import {insertRows} from '../database/insert-rows.js';
+import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {isGmailError} from '../gmail/gmail-error.js';
 import type {GoogleAuthorization} from '../gmail/gmail.types.js';
 import {GoogleOAuthClient} from '../gmail/google-oauth-client.js';
@@ -99,7 +99,7 @@ export class SignInService {
     timezone: string,
   ): Promise<Account> {
     const now = this.clock.now();
-    await insertRows(manager, Account, [
+    await insertIgnoringConflicts(manager, Account, [
       {
         ...authorization.identity,
         ...this.tokenStore.encryptTokens(authorization),
@@ -111,7 +111,7 @@ export class SignInService {
     const {id} = await manager.findOneByOrFail(Account, {
       googleSub: authorization.identity.googleSub,
     });
-    await insertRows(manager, Settings, [{accountId: id}]);
+    await insertIgnoringConflicts(manager, Settings, [{accountId: id}]);
     return lockAccount(manager, id);
   }
 
