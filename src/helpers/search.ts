@@ -6,14 +6,16 @@ import type {Message} from 'src/apis/generatedApi';
 import {compareNewestFirst} from './messages';
 
 export const foldText = (text: string): string =>
-  deburr(text.normalize('NFKC').toLowerCase());
+  deburr(text.normalize('NFKC').toLowerCase())
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 
 const getSearchText = weakMapMemoize(
   ({fromName, fromAddress, subject, snippet}: Message) =>
     foldText([fromName, fromAddress, subject, snippet].join(' ')),
 );
 
-/** Returns the messages that contain every word of `query`, ignoring case and accents. */
+/** Returns the messages that contain every word of `query`, ignoring case, accents and the style of quotes. */
 export const searchMessages = (
   messages: Message[],
   query: string,

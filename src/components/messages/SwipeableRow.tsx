@@ -2,6 +2,7 @@ import {type PropsWithChildren, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -16,6 +17,8 @@ import SwipeAction, {SWIPE_THRESHOLD} from './SwipeAction';
 
 type SwipeableRowProps = PropsWithChildren<{
   messageId: string;
+  /** The row's horizontal displacement, which the gesture sets. */
+  offset: SharedValue<number>;
   enabled: boolean;
   onArchive: (messageId: string) => void;
   onMove: (messageId: string) => void;
@@ -29,6 +32,7 @@ const ARCHIVE_RETURN_DELAY_MS = 300;
 
 const SwipeableRow = ({
   messageId,
+  offset,
   enabled,
   onArchive,
   onMove,
@@ -37,7 +41,6 @@ const SwipeableRow = ({
   const styles = useStyles();
   // Most rows are never touched, so their panels are never mounted.
   const [hasPanels, setHasPanels] = useState(false);
-  const offset = useSharedValue(0);
   const isSwiping = useSharedValue(false);
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],

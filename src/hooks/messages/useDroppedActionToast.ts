@@ -1,11 +1,8 @@
-import {addListener, removeListener} from '@reduxjs/toolkit';
-import {useEffect} from 'react';
-
 import {useToast} from 'src/contexts/ToastProvider';
 import {formatCount} from 'src/helpers/counts';
-import {useAppDispatch} from 'src/redux/hooks';
 import type {ReleaseCommand, UpdateCommand} from 'src/redux/mail/pendingAction';
 import {actionDropped} from 'src/redux/mail/queueSlice';
+import {useActionListener} from 'src/redux/useActionListener';
 import {INTRAY_NAMES} from 'src/theme';
 
 const describeCommand = (command: UpdateCommand | ReleaseCommand): string => {
@@ -26,21 +23,13 @@ const describeCommand = (command: UpdateCommand | ReleaseCommand): string => {
 
 /** Reports each dropped action, except a send, which its draft reports. */
 export const useDroppedActionToast = () => {
-  const dispatch = useAppDispatch();
   const {showToast} = useToast();
 
-  useEffect(() => {
-    const listener = {
-      actionCreator: actionDropped,
-      effect: ({payload: action}: ReturnType<typeof actionDropped>) => {
-        if (action.kind !== 'send') {
-          showToast({
-            message: `Couldn’t ${describeCommand(action)}. Please try again.`,
-          });
-        }
-      },
-    };
-    dispatch(addListener(listener));
-    return () => void dispatch(removeListener(listener));
-  }, [dispatch, showToast]);
+  useActionListener(actionDropped.match, ({payload: action}) => {
+    if (action.kind !== 'send') {
+      showToast({
+        message: `Couldn’t ${describeCommand(action)}. Please try again.`,
+      });
+    }
+  });
 };

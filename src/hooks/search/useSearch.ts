@@ -24,15 +24,13 @@ const createMessageQuery = (
 
 export const useSearch = () => {
   const [text, setText] = useState('');
-  // Gmail searches spend quota, so each one is requested explicitly.
-  const [gmailQuery, setGmailQuery] = useState<string>();
+  const [onlineScope, setOnlineScope] = useState<SearchScope>('server');
   const isOnline = useAppSelector(selectIsOnline);
   const messagesById = useAppSelector(selectMessagesById);
 
   const query = text.trim();
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
-  const onlineScope = query === gmailQuery ? 'gmail' : 'server';
-  const scope: SearchScope = isOnline ? onlineScope : 'device';
+  const scope = isOnline ? onlineScope : 'device';
   const results = useMessageQuery(
     createMessageQuery(scope, query, debouncedQuery),
   );
@@ -53,8 +51,12 @@ export const useSearch = () => {
     scope,
     messages: cachedMatches ?? results.messages,
     isLoading: isOnline && cachedMatches !== undefined && !results.hasError,
-    setText,
-    searchGmail: () => setGmailQuery(query),
+    changeText: (nextText: string) => {
+      setText(nextText);
+      // Gmail searches spend quota, so each one is requested explicitly.
+      setOnlineScope('server');
+    },
+    searchGmail: () => setOnlineScope('gmail'),
   };
 };
 

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import type {AccessibilityActionEvent} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
 
 import type {Message} from 'src/apis/generatedApi';
 import MessageRow from 'src/components/messages/MessageRow';
@@ -29,7 +30,12 @@ const IntrayRow = ({
   onArchive,
   onMove,
 }: IntrayRowProps) => {
+  const swipeOffset = useSharedValue(0);
   const isSelecting = selected !== undefined;
+
+  const openUnlessSliding = () => {
+    if (swipeOffset.get() === 0) onOpen(message);
+  };
 
   const performAction = ({
     nativeEvent: {actionName},
@@ -42,6 +48,7 @@ const IntrayRow = ({
   return (
     <SwipeableRow
       messageId={message.id}
+      offset={swipeOffset}
       enabled={!isSelecting}
       onArchive={onArchive}
       onMove={onMove}>
@@ -50,7 +57,7 @@ const IntrayRow = ({
         selected={selected}
         accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={performAction}
-        onPress={isSelecting ? onToggle : onOpen}
+        onPress={isSelecting ? onToggle : openUnlessSliding}
         onLongPress={onToggle}
       />
     </SwipeableRow>

@@ -33,7 +33,7 @@ const SearchScreen = ({navigation}: SignedInScreenProps<'Search'>) => {
       header={
         <SearchHeader
           text={search.text}
-          onChangeText={search.setText}
+          onChangeText={search.changeText}
           onBack={() => navigation.goBack()}
         />
       }>
