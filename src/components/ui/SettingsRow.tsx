@@ -49,6 +49,7 @@ const SettingsRow = ({
   return (
     <Touchable
       feedback="highlight"
+      aria-label={value ? `${label}, ${value}` : label}
       aria-busy={busy}
       disabled={busy}
       onPress={onPress}
