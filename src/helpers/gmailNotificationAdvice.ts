@@ -1,6 +1,6 @@
 import type {Account, Settings} from 'src/apis/generatedApi';
 
-const TRIAL_WARNING_DAY_COUNT = 3;
+import {isEndingSoon} from './subscription';
 
 export const UNMUTE_GMAIL_ADVICE =
   'If you muted Gmail’s own notifications, turn them back on.';
@@ -16,11 +16,8 @@ export const getGmailNotificationAdvice = (
   if (sortingState !== 'active') {
     return `Sorting has stopped. ${UNMUTE_GMAIL_ADVICE}`;
   }
-  if (
-    entitlement.status === 'trial' &&
-    (entitlement.remainingDayCount ?? 0) <= TRIAL_WARNING_DAY_COUNT
-  ) {
-    return `Sorting stops when your trial ends. ${UNMUTE_GMAIL_ADVICE}`;
+  if (isEndingSoon(entitlement)) {
+    return `Sorting stops soon unless you subscribe. ${UNMUTE_GMAIL_ADVICE}`;
   }
   if (!pushEnabled || !pushToken) {
     return `Stillpost isn’t notifying you. ${UNMUTE_GMAIL_ADVICE}`;

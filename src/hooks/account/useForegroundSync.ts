@@ -1,20 +1,19 @@
 import {useEffect} from 'react';
 
 import {accountApi} from 'src/apis/accountApi';
-import {selectIsAppActive, selectIsOnline} from 'src/redux/connectionSlice';
+import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
 import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
 
 /** Requests a mailbox sync when the app opens, which also detects a revoked grant. */
 export const useForegroundSync = () => {
   const dispatch = useAppDispatch();
-  const isAppActive = useAppSelector(selectIsAppActive);
-  const isOnline = useAppSelector(selectIsOnline);
+  const isActiveAndOnline = useAppSelector(selectIsActiveAndOnline);
 
   useEffect(() => {
-    if (isAppActive && isOnline) {
+    if (isActiveAndOnline) {
       void dispatch(
         accountApi.endpoints.syncAccount.initiate(undefined, {track: false}),
       );
     }
-  }, [dispatch, isAppActive, isOnline]);
+  }, [dispatch, isActiveAndOnline]);
 };

@@ -7,18 +7,29 @@ import {useAppDispatch} from 'src/redux/hooks';
 import {connectGmail} from 'src/redux/sessionThunks';
 
 /** Refusals that the user can correct on Google's consent page. */
-export type ConnectionRefusal = 'scope_missing' | 'account_mismatch';
+const REFUSALS = {
+  scope_missing: {
+    title: 'Mail access is required',
+    description:
+      'Stillpost can’t sort mail it can’t see. Try again, and tick the Gmail box.',
+  },
+  account_mismatch: {
+    title: 'That’s a different Google account',
+    description:
+      'Choose the account you connected before. To use another one, sign out first.',
+  },
+};
 
 export const useGmailConnection = (expectedAccount?: Account) => {
   const dispatch = useAppDispatch();
   const {showToast, hideToast} = useToast();
   const [isConnecting, setIsConnecting] = useState(false);
-  const [refusal, setRefusal] = useState<ConnectionRefusal | null>(null);
+  const [refusalCode, setRefusalCode] = useState<keyof typeof REFUSALS>();
 
   const reportError = (error: unknown) => {
     const code = getErrorCode(error);
     if (code === 'scope_missing' || code === 'account_mismatch') {
-      setRefusal(code);
+      setRefusalCode(code);
     } else if (code === 'account_deleting') {
       showToast({
         message: 'Your old data is still being deleted. Try again shortly.',
@@ -42,5 +53,9 @@ export const useGmailConnection = (expectedAccount?: Account) => {
     setIsConnecting(false);
   };
 
-  return {isConnecting, refusal, startConnection};
+  return {
+    isConnecting,
+    refusal: refusalCode && REFUSALS[refusalCode],
+    startConnection,
+  };
 };

@@ -17,7 +17,9 @@ const getConfirmation = (state: RootState) =>
   buildSignOutConfirmation({
     sortingState: selectAccount(state)?.sortingState,
     pendingActionCount: selectPendingActionCount(state),
-    draftCount: selectDrafts(state).length,
+    // A queued draft is already counted as a pending action.
+    draftCount: selectDrafts(state).filter(({status}) => status !== 'queued')
+      .length,
   });
 
 export const useSignOut = () => {

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import ReconnectArtwork from 'src/components/artwork/ReconnectArtwork';
 import Button from 'src/components/buttons/Button';
+import Banner from 'src/components/ui/Banner';
 import OnboardingLayout from 'src/components/ui/OnboardingLayout';
 import {UNMUTE_GMAIL_ADVICE} from 'src/helpers/gmailNotificationAdvice';
 import {useAccount} from 'src/hooks/account/useAccount';
@@ -10,7 +11,6 @@ import {useAccountRefresh} from 'src/hooks/account/useAccountRefresh';
 import {useGmailConnection} from 'src/hooks/auth/useGmailConnection';
 
 import SignOutButton from '../settings/SignOutButton';
-import RefusalBanner from '../welcome/RefusalBanner';
 import HeldMailCard from './HeldMailCard';
 
 const ReconnectScreen = () => {
@@ -27,7 +27,11 @@ const ReconnectScreen = () => {
       subtitle={`Stillpost no longer has access to ${account.emailAddress}, so sorting has stopped. ${UNMUTE_GMAIL_ADVICE}`}
       footer={
         <>
-          {refusal && <RefusalBanner refusal={refusal} />}
+          {refusal && (
+            <View accessible role="alert" aria-live="polite">
+              <Banner icon="alert-circle" tone="error" {...refusal} />
+            </View>
+          )}
           <Button
             label="Reconnect Gmail"
             busy={isConnecting}

@@ -20,7 +20,7 @@ const SetupNotificationsScreen = ({
       header={<SetupHeader stepIndex={1} onBack={() => navigation.goBack()} />}
       artwork={<NotificationsArtwork />}
       title={'Hear only about\nwhat can’t wait'}
-      subtitle="Mail in Now notifies you at once. Daily and Weekly each send one summary when they arrive."
+      subtitle="Mail in Now notifies you at once. Daily and Weekly each send one summary."
       footer={
         <>
           <Button

@@ -12,7 +12,15 @@ import {selectAccount} from 'src/redux/accountSlice';
 import {useAppSelector} from 'src/redux/hooks';
 import {spacing} from 'src/theme';
 
-import RefusalBanner from './RefusalBanner';
+const PITCH = {
+  title: 'Only urgent mail\ninterrupts you',
+  description: 'The rest arrives when you choose.',
+};
+
+const describeExpiredSession = (emailAddress: string) => ({
+  title: 'You’ve been signed out',
+  description: `Connect ${emailAddress} again. Your drafts and unsent changes are saved.`,
+});
 
 const WelcomeScreen = () => {
   const {privacyUrl} = useAppConfig();
@@ -20,6 +28,11 @@ const WelcomeScreen = () => {
   const {isConnecting, refusal, startConnection} = useGmailConnection();
   // Sign-out clears the account, so one is present only after the session expired.
   const expiredAccount = useAppSelector(selectAccount);
+  const {title, description} =
+    refusal ??
+    (expiredAccount
+      ? describeExpiredSession(expiredAccount.emailAddress)
+      : PITCH);
 
   return (
     <OnboardingLayout
@@ -30,19 +43,10 @@ const WelcomeScreen = () => {
         </Text>
       }
       artwork={<WelcomeArtwork />}
-      title={
-        expiredAccount
-          ? 'You’ve been signed out'
-          : 'Only urgent mail\ninterrupts you'
-      }
-      subtitle={
-        expiredAccount
-          ? `Connect ${expiredAccount.emailAddress} again. Your drafts and unsent changes are saved.`
-          : 'The rest arrives when you choose.'
-      }
+      title={title}
+      subtitle={description}
       footer={
         <>
-          {refusal && <RefusalBanner refusal={refusal} />}
           <Button
             icon="logo-google"
             label={refusal ? 'Try again' : 'Connect Gmail'}

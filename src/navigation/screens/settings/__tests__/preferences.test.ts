@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
-import {openTab, pressButton} from 'dev/testing/interactions';
+import {openTab, pressButton, toggleSwitch} from 'dev/testing/interactions';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 import type {Settings} from 'src/apis/generatedApi';
 
@@ -17,11 +17,6 @@ const pickTime = (label: string, time: string) =>
   fireEvent.changeText(screen.getByLabelText(label), time);
 
 const getSwitch = (name: string) => screen.getByRole('switch', {name});
-
-const toggleSwitch = async (name: string) => {
-  await userEvent.press(getSwitch(name));
-  await advanceTime(100);
-};
 
 describe('release times', () => {
   it('saves the daily time', async () => {
