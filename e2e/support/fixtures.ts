@@ -58,6 +58,8 @@ export const test = base.extend<TestFixtures, {server: ServerUrls}>({
     await page.addInitScript(urls => {
       globalThis.stillpostDevConfig = urls;
     }, server);
+    // When E2E_APP_URL names Metro, an edit would reload the page mid-test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
     await provide(page);
   },
 
