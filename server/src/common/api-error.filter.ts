@@ -12,12 +12,7 @@ import {z} from 'zod';
 
 import {ApiError, type ErrorResponse} from './api-error.js';
 
-const bodyParserErrorSchema = z.object({
-  expose: z.literal(true),
-  status: z.number(),
-  message: z.string(),
-  limit: z.number().optional(),
-});
+const bodyLimitErrorSchema = z.object({limit: z.number()});
 
 function createStatusError(status: number, message: string): ApiError {
   return new ApiError(
@@ -32,14 +27,12 @@ function toApiError(exception: unknown): ApiError | undefined {
     return exception;
   }
   if (exception instanceof HttpException) {
-    return createStatusError(exception.getStatus(), exception.message);
-  }
-  const {data: parserError} = bodyParserErrorSchema.safeParse(exception);
-  if (parserError) {
-    const {status, message, limit} = parserError;
+    const limit = bodyLimitErrorSchema.safeParse(exception.cause).data?.limit;
     return createStatusError(
-      status,
-      limit ? `The request body exceeds the limit of ${limit} bytes` : message,
+      exception.getStatus(),
+      limit
+        ? `The request body exceeds the limit of ${limit} bytes`
+        : exception.message,
     );
   }
   return undefined;
