@@ -13,5 +13,7 @@ export function waitForStopRequest(): Promise<void> {
     for (const eventName of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect']) {
       process.on(eventName, () => resolve());
     }
+    // The `disconnect` listener would otherwise keep the process alive after cleanup.
+    process.channel?.unref();
   });
 }

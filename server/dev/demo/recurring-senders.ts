@@ -55,6 +55,20 @@ export const RECURRING_SENDERS: RecurringSender[] = [
     },
   },
   {
+    name: 'Oakfield Canteen',
+    address: 'canteen@oakfield-school.test',
+    listAddress: 'parents@oakfield-school.test',
+    labelId: 'CATEGORY_UPDATES',
+    reaction: 'archiveUnread',
+    newestAgeMinutes: 50 * 60,
+    intervalDays: 4,
+    emails: {
+      'The next lunch menu':
+        'Lentil pie, fish cakes and a build-your-own wrap.',
+      'Top up your lunch card': 'Payments made by 8:00 count for the same day.',
+    },
+  },
+  {
     name: 'Northline Air',
     address: 'account@northline-air.test',
     labelId: 'CATEGORY_UPDATES',
