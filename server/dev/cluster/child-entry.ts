@@ -1,0 +1,3 @@
+import {runChildProcess} from './run-child-process.js';
+
+await runChildProcess();
