@@ -2,11 +2,10 @@ import type {NestExpressApplication} from '@nestjs/platform-express';
 
 import type {Config} from '../src/config/config.js';
 import {createApp} from '../src/create-app.js';
-import {type DevConfigOptions, createDevConfig} from './dev-config.js';
+import {connectFakes} from './connect-fakes.js';
+import type {DevConfigOptions} from './dev-config.js';
 import type {FakesOptions} from './fakes/create-fakes.js';
-import {GMAIL_TOPIC_NAME} from './fakes/gmail/fake-gmail.js';
 import {type RunningFakes, startFakes} from './fakes/start-fakes.js';
-import {PLAY_TOPIC_NAME} from './fakes/stores/fake-play.js';
 import {type HttpListener, openHttpListener} from './http-listener.js';
 
 export interface DevStackOptions
@@ -32,21 +31,9 @@ export class DevStack {
   static async start(options: DevStackOptions): Promise<DevStack> {
     const apiListener = await openHttpListener(options.apiPort, options.host);
     const fakes = await startFakes({...options, port: options.fakesPort});
-    fakes.pubSub.subscribe(
-      GMAIL_TOPIC_NAME,
-      `${apiListener.url}/webhooks/gmail`,
-    );
-    fakes.pubSub.subscribe(PLAY_TOPIC_NAME, `${apiListener.url}/webhooks/play`);
-    fakes.appStore.webhookUrl = `${apiListener.url}/webhooks/app-store`;
-    const config = createDevConfig({
+    const config = await connectFakes(fakes, {
       ...options,
       apiUrl: apiListener.url,
-      fakesUrl: fakes.url,
-      environment: {
-        ...(await fakes.appStore.getEnvironment()),
-        ...(await fakes.play.getEnvironment()),
-        ...options.environment,
-      },
     });
     const stack = new DevStack(fakes, config, apiListener);
     await stack.startApp();

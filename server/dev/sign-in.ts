@@ -10,7 +10,7 @@ export const DEFAULT_SETUP = {
 
 /** Signs in to an existing fake mailbox through the real route, and returns a client with the new session. */
 export async function signIn(
-  stack: DevStack,
+  stack: Pick<DevStack, 'fakes' | 'apiUrl'>,
   emailAddress: string,
   timezone: string,
 ): Promise<ApiClient> {
