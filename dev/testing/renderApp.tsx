@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {clearAllListeners} from '@reduxjs/toolkit';
 import {act, render, userEvent} from '@testing-library/react-native';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 
 import {type Backend, createBackend} from 'dev/backend/createBackend';
 import {SESSION_TOKEN} from 'dev/backend/routes/auth';
@@ -19,6 +23,9 @@ type RenderAppOptions = {
 
 // Long enough for in-memory requests and for redux-persist's write interval.
 const FLUSH_DURATION_MS = 100;
+
+// @gorhom/bottom-sheet causes a dependency-array warning on each render.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 let launchCount = 0;
 

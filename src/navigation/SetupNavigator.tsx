@@ -1,5 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
+import {useAccountRefresh} from 'src/hooks/account/useAccountRefresh';
+
 import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import SetupNotificationsScreen from './screens/setup/SetupNotificationsScreen';
 import SetupScheduleScreen from './screens/setup/SetupScheduleScreen';
@@ -7,14 +9,18 @@ import type {SetupStackParamList} from './types';
 
 const Stack = createStackNavigator<SetupStackParamList>();
 
-const SetupNavigator = () => (
-  <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-    <Stack.Screen name="SetupSchedule" component={SetupScheduleScreen} />
-    <Stack.Screen
-      name="SetupNotifications"
-      component={SetupNotificationsScreen}
-    />
-  </Stack.Navigator>
-);
+const SetupNavigator = () => {
+  useAccountRefresh();
+
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="SetupSchedule" component={SetupScheduleScreen} />
+      <Stack.Screen
+        name="SetupNotifications"
+        component={SetupNotificationsScreen}
+      />
+    </Stack.Navigator>
+  );
+};
 
 export default SetupNavigator;

@@ -1,4 +1,5 @@
 import {
+  type Reducer,
   type ThunkAction,
   type ThunkDispatch,
   type TypedStartListening,
@@ -47,8 +48,12 @@ export const createAppStore = (dependencies: AppDependencies) => {
   >({extra: dependencies});
   addListeners(listenerMiddleware.startListening);
 
+  const reducer: Reducer<RootState> = persistReducer(
+    persistConfig,
+    rootReducer,
+  );
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: dependencies},

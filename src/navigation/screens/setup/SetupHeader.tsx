@@ -4,17 +4,15 @@ import IconButton from 'src/components/buttons/IconButton';
 import StepIndicator from 'src/components/indicators/StepIndicator';
 import {spacing} from 'src/theme';
 
-type SetupHeaderProps = {stepIndex: number; onBack?: () => void};
+type SetupHeaderProps = {stepIndex: number; onBack: () => void};
 
 const STEP_COUNT = 2;
 
 const SetupHeader = ({stepIndex, onBack}: SetupHeaderProps) => (
   <View style={styles.header}>
-    {onBack && (
-      <View style={styles.backButton}>
-        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-      </View>
-    )}
+    <View style={styles.backButton}>
+      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+    </View>
     <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
   </View>
 );

@@ -8,6 +8,7 @@ import OnboardingLayout from 'src/components/ui/OnboardingLayout';
 import Text from 'src/components/ui/Text';
 import type {DeliverySettings} from 'src/helpers/releaseSchedule';
 import {useSettings} from 'src/hooks/account/useSettings';
+import {useSignOut} from 'src/hooks/auth/useSignOut';
 import type {SetupScreenProps} from 'src/navigation/types';
 import {spacing} from 'src/theme';
 
@@ -21,6 +22,7 @@ const SetupScheduleScreen = ({
   navigation,
 }: SetupScreenProps<'SetupSchedule'>) => {
   const {settings} = useSettings();
+  const {confirmSignOut} = useSignOut();
   const [values, setValues] = useState<DeliverySettings>(settings);
   const applyChanges = (changes: Partial<DeliverySettings>) =>
     setValues(current => ({...current, ...changes}));
@@ -28,7 +30,7 @@ const SetupScheduleScreen = ({
   return (
     <OnboardingLayout
       background="periwinkle"
-      header={<SetupHeader stepIndex={0} />}
+      header={<SetupHeader stepIndex={0} onBack={confirmSignOut} />}
       title="When should the rest arrive?"
       subtitle="You can change this later in Settings."
       footer={

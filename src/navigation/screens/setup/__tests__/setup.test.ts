@@ -86,3 +86,21 @@ it('can be submitted again after a failure', async () => {
 
   expect(backend.state.account.setupCompleted).toBe(true);
 });
+
+it('is skipped at launch if the server already completed it', async () => {
+  const {backend, restartApp} = await renderSetup();
+  backend.state.account.setupCompleted = true;
+
+  await restartApp();
+
+  expect(await screen.findByRole('heading', {name: 'Now'})).toBeOnTheScreen();
+});
+
+it('can be left by signing out from the first step', async () => {
+  await renderSetup();
+
+  await pressButton('Back');
+  await pressButton('Sign out');
+
+  expect(screen.getByText('Connect Gmail')).toBeOnTheScreen();
+});
