@@ -28,6 +28,7 @@ const MAX_PAGE_SIZE = 500;
 const MAX_BATCH_MODIFY_SIZE = 1000;
 /** Larger messages use the upload endpoint, which accepts Gmail's full 35 MB. */
 const MAX_JSON_MESSAGE_BYTES = 3_500_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 const METADATA_HEADERS = ['From', 'To', 'Cc', 'Bcc', 'Subject'];
 
 /** One account's mailbox. Every method rejects with a `GmailError`. */
@@ -187,12 +188,18 @@ export class GmailClient {
 
   /** Not idempotent. `threadId` applies only up to `MAX_JSON_MESSAGE_BYTES`. */
   async sendMessage(raw: Buffer, threadId?: string): Promise<MessageReference> {
-    const payload =
-      raw.length > MAX_JSON_MESSAGE_BYTES
-        ? {media: {mimeType: 'message/rfc822', body: raw}}
-        : {requestBody: {raw: raw.toString('base64url'), threadId}};
-    const message = await this.transport.sendRequest('messages.send', options =>
-      this.users.messages.send({userId, ...payload}, options),
+    const message = await this.transport.sendRequest(
+      'messages.send',
+      options =>
+        raw.length > MAX_JSON_MESSAGE_BYTES
+          ? this.users.messages.send(
+              {userId, media: {mimeType: 'message/rfc822', body: raw}},
+              {...options, timeout: UPLOAD_TIMEOUT_MS},
+            )
+          : this.users.messages.send(
+              {userId, requestBody: {raw: raw.toString('base64url'), threadId}},
+              options,
+            ),
     );
     return parseMessageReference(message);
   }

@@ -16,6 +16,7 @@ const MIN_THREADED_BYTES = 200 * 1024;
 /** A message's size is unknown until it is downloaded, so this bounds memory. */
 const MAX_CONCURRENT_LOADS = 10;
 const MAX_PARSER_THREADS = 2;
+const PARSE_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Rethrows `error`, as `message_deleted` if Gmail answered 404. */
 export function rethrowAsDeleted(error: unknown): never {
@@ -75,7 +76,9 @@ export class MailLoader implements OnApplicationShutdown {
     try {
       return await (raw.length < MIN_THREADED_BYTES
         ? parseMail(raw)
-        : this.parserPool.run(raw));
+        : this.parserPool.run(raw, {
+            signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+          }));
     } catch (error) {
       throw new ApiError(
         422,

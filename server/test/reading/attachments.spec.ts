@@ -50,6 +50,7 @@ describe('attachments', () => {
   it.each([
     ['../../lease.pdf', 'lease.pdf'],
     ['C:\\Users\\ana\\lease.pdf', 'lease.pdf'],
+    ['Invoice 01/2027.pdf', 'Invoice 01-2027.pdf'],
     ['..', 'attachment-1.pdf'],
     ['lease\u202efdp.exe', 'leasefdp.exe'],
     ['契約書.pdf', '契約書.pdf'],

@@ -66,6 +66,15 @@ describe('GET /messages/:id', () => {
     expect(html).toContain('Use &lt;b&gt; &amp; &lt;i&gt;');
   });
 
+  it('returns text to quote for HTML mail with an attachment', async () => {
+    const {text} = await openMessage({
+      html: '<p>Please sign</p>',
+      attachments: [{filename: 'lease.txt', content: 'Rent'}],
+    });
+
+    expect(text).toBe('Please sign');
+  });
+
   it('decodes an ISO-2022-JP body', async () => {
     const {html} = await openMessage({
       raw: Buffer.from(
@@ -88,6 +97,14 @@ describe('GET /messages/:id', () => {
       html: '<img src="data:image/png;base64,cG5n" />',
       attachments: [],
     });
+  });
+
+  it("lists an invitation's event once", async () => {
+    const {attachments} = await openMessage({
+      icalEvent: 'BEGIN:VCALENDAR\r\nEND:VCALENDAR',
+    });
+
+    expect(attachments).toMatchObject([{fileName: 'invite.ics'}]);
   });
 
   it('omits HTML above 5 MB and still lists the attachments', async () => {

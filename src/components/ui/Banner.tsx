@@ -60,7 +60,10 @@ const Banner = ({
 
   if (onPress) {
     return (
-      <Touchable onPress={onPress} style={containerStyle}>
+      <Touchable
+        aria-label={description ? `${title}. ${description}` : title}
+        onPress={onPress}
+        style={containerStyle}>
         {content}
         <Icon name="chevron-forward" size={18} />
       </Touchable>

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {isAnyOf} from '@reduxjs/toolkit';
 import {omitBy, pick} from 'es-toolkit';
 import {useState} from 'react';
 
@@ -21,30 +20,11 @@ import {
   refreshSendStatus,
   sendDraft,
 } from 'src/redux/drafts/draftThunks';
-import {
-  draftDiscarded,
-  selectDraft,
-  sendConfirmed,
-} from 'src/redux/drafts/draftsSlice';
-import {useAppDispatch, useAppSelector, useAppStore} from 'src/redux/hooks';
-import {sendSucceeded} from 'src/redux/mail/queueSlice';
-import {useActionListener} from 'src/redux/useActionListener';
+import {selectDraft} from 'src/redux/drafts/draftsSlice';
+import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
 
 import {useDraftAutosave} from './useDraftAutosave';
-
-const canRemoveDraft = isAnyOf(sendSucceeded, sendConfirmed, draftDiscarded);
-
-const useCloseOnRemoval = (draftId: string) => {
-  const store = useAppStore();
-  const navigation = useNavigation();
-  useActionListener(canRemoveDraft, ({payload}) => {
-    const isRemoved =
-      payload.draftId === draftId && !selectDraft(store.getState(), draftId);
-    if (isRemoved && navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
-};
+import {useEditorClosing} from './useEditorClosing';
 
 export const useDraftEditor = (initialDraft: DraftContent) => {
   const dispatch = useAppDispatch();
@@ -59,7 +39,7 @@ export const useDraftEditor = (initialDraft: DraftContent) => {
   const savedDraft = useAppSelector(state => selectDraft(state, content.id));
   const [localErrors, setLocalErrors] = useState<DraftFieldErrors>();
   const fieldErrors = localErrors ?? savedDraft?.fieldErrors ?? {};
-  useCloseOnRemoval(content.id);
+  useEditorClosing(content.id, scheduleSave.flush);
 
   const updateFields = (changes: Partial<DraftFields>) => {
     const nextContent = {...content, ...changes};

@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 
 import {getErrorCode} from 'src/apis/apiErrors';
 import {useToast} from 'src/contexts/ToastProvider';
-import {selectIsAppActive, selectIsOnline} from 'src/redux/connectionSlice';
+import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
 import {refreshUnconfirmedSends} from 'src/redux/drafts/draftThunks';
 import {
   selectHasUnconfirmedDrafts,
@@ -25,9 +25,7 @@ export const useSendOutcomes = () => {
   const {showToast} = useToast();
   const shouldPoll = useAppSelector(
     state =>
-      selectHasUnconfirmedDrafts(state) &&
-      selectIsOnline(state) &&
-      selectIsAppActive(state),
+      selectHasUnconfirmedDrafts(state) && selectIsActiveAndOnline(state),
   );
 
   useActionListener(isSendSuccess, () => showToast({message: 'Sent'}));

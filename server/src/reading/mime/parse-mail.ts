@@ -1,5 +1,6 @@
 // The entry point of the parser threads. Node loads it and its imports without
 // a compiler in tests and development, hence the `.ts` import suffix.
+import {compile} from 'html-to-text';
 import libmime from 'libmime';
 import {
   type AddressObject,
@@ -15,7 +16,13 @@ import type {MailAttachment, ParsedMail} from './parsed-mail.js';
 import {sanitizeBody} from './sanitize-body.ts';
 
 export const PARSER_MODULE_PATH = import.meta.filename;
-export const MAX_HTML_BYTES = 5 * 1024 * 1024;
+const MAX_HTML_BYTES = 5 * 1024 * 1024;
+
+const convertHtmlToText = compile({
+  wordwrap: false,
+  limits: {maxDepth: 200},
+  selectors: [{selector: 'img', format: 'skip'}],
+});
 
 export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
   const mail = await simpleParser(
@@ -27,8 +34,8 @@ export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
     },
   );
   const unsafeHtml = mail.html || wrapPlainText(mail.textAsHtml);
-  const attachments = mail.attachments.map((part, index) =>
-    mapAttachment(part, index, unsafeHtml),
+  const attachments = removeDuplicateInvitation(mail.attachments).map(
+    (part, index) => mapAttachment(part, index, unsafeHtml),
   );
   return {
     from: listAddresses(mail.from)[0] ?? {name: '', address: ''},
@@ -39,7 +46,10 @@ export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
     subject: mail.subject ?? '',
     messageIdHeader: mail.messageId,
     references: [mail.references ?? mail.inReplyTo ?? []].flat(),
-    text: mail.text?.trim() ?? '',
+    // mailparser yields no text for a multipart message whose only body is HTML.
+    text:
+      mail.text?.trim() ||
+      convertHtmlToText(unsafeHtml.slice(0, MAX_HTML_BYTES)),
     unsafeHtml,
     body:
       Buffer.byteLength(unsafeHtml) > MAX_HTML_BYTES
@@ -73,19 +83,33 @@ function listDeliveryAddresses(headerLines: HeaderLines): MailAddress[] {
     );
 }
 
+/** An invitation carries its event twice: as an unnamed alternative and as a file. */
+function removeDuplicateInvitation(parts: Attachment[]): Attachment[] {
+  return parts.some(({filename}) => filename?.endsWith('.ics'))
+    ? parts.filter(
+        ({filename, contentType}) =>
+          filename || contentType !== 'text/calendar',
+      )
+    : parts;
+}
+
+/** Drops the directories of a path, and characters such as U+202E that disguise an extension. */
+function getPathSegment(fileName: string): string {
+  const baseName = fileName.replace(/^(\.{0,2}|[a-z]:)[/\\](.*[/\\])?/is, '');
+  return sanitizeFileName(
+    baseName.replace(/[/\\]/g, '-').replace(/\p{Bidi_Control}/gu, ''),
+  );
+}
+
 function mapAttachment(
   {filename = '', contentType, content, cid}: Attachment,
   index: number,
   html: string,
 ): MailAttachment {
-  // Format characters such as U+202E would disguise the file extension.
-  const baseName = filename
-    .replace(/^.*[/\\]/s, '')
-    .replace(/\p{Bidi_Control}/gu, '');
   return {
     index,
     fileName:
-      sanitizeFileName(baseName) ||
+      getPathSegment(filename) ||
       `attachment-${index + 1}.${libmime.detectExtension(contentType)}`,
     mimeType: /^[\w.+-]+\/[\w.+-]+$/.test(contentType)
       ? contentType

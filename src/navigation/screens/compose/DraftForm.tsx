@@ -107,9 +107,8 @@ const styles = StyleSheet.create({
   },
   subject: {flex: 1},
   body: {
-    minHeight: 128,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.lg,
+    minHeight: 96,
+    marginVertical: spacing.lg,
     lineHeight: 24,
     verticalAlign: 'top',
   },

@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {act, screen} from '@testing-library/react-native';
+
+import {createBackend} from 'dev/backend/createBackend';
+import {createMessages} from 'dev/backend/fixtures/messages';
+import {pressButton} from 'dev/testing/interactions';
+import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {listIds} from 'src/helpers/messages';
+import {messageOpened} from 'src/redux/bodies/openedMessagesSlice';
+import {signedOut} from 'src/redux/sessionSlice';
+
+const PREFETCH_DURATION_MS = 2000;
+
+const renderWithPrefetch = async (backend = createBackend()) => {
+  const app = await renderApp({backend});
+  await advanceTime(PREFETCH_DURATION_MS);
+  return app;
+};
+
+it('shows an unread Now body offline after a restart', async () => {
+  const {setOnline, restartApp} = await renderWithPrefetch();
+  await setOnline(false);
+  await restartApp();
+
+  await pressButton(/Lease renewal/);
+
+  expect(screen.getByText(/The landlord agreed/)).toBeOnTheScreen();
+});
+
+it('shows a previously opened body offline after a restart', async () => {
+  const {setOnline, restartApp} = await renderWithPrefetch();
+  await pressButton(/Q1 budget/);
+  await setOnline(false);
+  await restartApp();
+  await advanceTime(PREFETCH_DURATION_MS);
+
+  await pressButton(/Q1 budget/);
+
+  expect(screen.getByText(/<p>Approved/)).toBeOnTheScreen();
+});
+
+it('loads a body that is not stored when the connection returns', async () => {
+  const {setOnline} = await renderWithPrefetch();
+  await setOnline(false);
+  await pressButton(/Q1 budget/);
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+  await setOnline(true);
+
+  expect(await screen.findByText(/<p>Approved/)).toBeOnTheScreen();
+});
+
+it('stores only the newest 20 unread Now bodies', async () => {
+  const backend = createBackend();
+  backend.state.messages = createMessages(22);
+
+  const {services} = await renderWithPrefetch(backend);
+
+  expect(services.bodyStorage.listIds()).toEqual(listIds(createMessages(20)));
+});
+
+it('stores only the last 20 opened bodies', async () => {
+  const backend = createBackend();
+  backend.state.messages = createMessages(22, {unread: false});
+  const {services, getStore} = await renderWithPrefetch(backend);
+  const messageIds = listIds(backend.state.messages);
+
+  await act(() =>
+    messageIds.forEach(id => getStore().dispatch(messageOpened(id))),
+  );
+  await advanceTime(PREFETCH_DURATION_MS);
+
+  expect(new Set(services.bodyStorage.listIds())).toEqual(
+    new Set(messageIds.slice(2)),
+  );
+});
+
+it('keeps bodies out of the persisted state', async () => {
+  await renderWithPrefetch();
+  await pressButton(/Lease renewal/);
+
+  expect(await AsyncStorage.getItem('persist:stillpost')).not.toContain(
+    'The landlord agreed',
+  );
+});
+
+it('deletes the bodies and the downloads at sign-out', async () => {
+  const {services, getStore} = await renderWithPrefetch();
+
+  await act(() => void getStore().dispatch(signedOut()));
+
+  expect(services.bodyStorage.listIds()).toEqual([]);
+  expect(services.fileSharing.deleteDownloads).toHaveBeenCalled();
+});
