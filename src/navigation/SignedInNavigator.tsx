@@ -26,7 +26,12 @@ const SignedInNavigator = () => (
         options={{animation: 'slide_from_bottom', gestureEnabled: false}}
       />
       <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+      <Stack.Screen
+        name="RuleEditor"
+        component={RuleEditorScreen}
+        // A correction opens its own editor, even above another one.
+        getId={({params}) => params.correctedMessageId}
+      />
       <Stack.Screen name="Presets" component={PresetsScreen} />
       <Stack.Screen
         name="Paywall"

@@ -9,13 +9,14 @@ import {
   requireSuccess,
   startTestServer,
 } from '../support/index.js';
+import type {TestRuleInput} from '../support/test-account.js';
 import {ANA_RULE} from './rule-requests.js';
 
 const REPORT_RULE = {
   name: 'Reports',
   conditions: [{field: 'subjectContains', value: 'report'}],
-  targetIntray: 'weekly' as const,
-};
+  targetIntray: 'weekly',
+} satisfies TestRuleInput;
 
 describe('POST /rules/preview', () => {
   let server: TestServer;

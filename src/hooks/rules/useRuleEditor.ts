@@ -1,6 +1,10 @@
 import {useState} from 'react';
 
-import {getErrorCode, getErrorMessage} from 'src/apis/apiErrors';
+import {
+  getErrorCode,
+  getErrorMessage,
+  getFieldErrors,
+} from 'src/apis/apiErrors';
 import type {RuleDefinition} from 'src/apis/generatedApi';
 import {useDeleteRuleMutation} from 'src/apis/rulesApi';
 import {useDialog} from 'src/contexts/DialogProvider';
@@ -10,7 +14,7 @@ import type {RuleSource} from 'src/helpers/ruleDrafts';
 import {useFirstRuleNotice} from './useFirstRuleNotice';
 import {useHeldMailOffer} from './useHeldMailOffer';
 import {useRuleForm} from './useRuleForm';
-import {getDraftFieldErrors, useRuleSubmission} from './useRuleSubmission';
+import {useRuleSubmission} from './useRuleSubmission';
 import {useUnsavedRuleGuard} from './useUnsavedRuleGuard';
 
 export const useRuleEditor = (
@@ -30,7 +34,7 @@ export const useRuleEditor = (
   const saveRule = async () => {
     const {data: rule, error} = await submitDraft(form.draft);
     if (!rule) {
-      const hasMarkedFields = form.showFieldErrors(getDraftFieldErrors(error));
+      const hasMarkedFields = form.showFieldErrors(getFieldErrors(error));
       showToast({
         message: `Not saved. ${hasMarkedFields ? 'Check the marked fields.' : getErrorMessage(error)}`,
       });

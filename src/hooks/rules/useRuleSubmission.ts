@@ -1,18 +1,10 @@
-import {mapKeys} from 'es-toolkit';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import {getFieldErrors} from 'src/apis/apiErrors';
 import type {RuleDefinition} from 'src/apis/generatedApi';
 import {useCreateRuleMutation, useUpdateRuleMutation} from 'src/apis/rulesApi';
 import {useAcceptSuggestionMutation} from 'src/apis/suggestionsApi';
 import {type RuleSource, getRuleOrigin} from 'src/helpers/ruleDrafts';
-
-/** Field errors by their path in the draft, which the suggestion route nests under `rule`. */
-export const getDraftFieldErrors = (error: unknown): Record<string, string> =>
-  mapKeys(getFieldErrors(error), (_message, path) =>
-    path.replace(/^rule\./, ''),
-  );
 
 /** Sends a draft to the route that its source calls for. */
 export const useRuleSubmission = (source: RuleSource) => {
@@ -28,7 +20,7 @@ export const useRuleSubmission = (source: RuleSource) => {
       return updateRule({id: ruleId, ruleChanges: draft});
     }
     if (suggestionId) {
-      return acceptSuggestion({id: suggestionId, ruleChanges: draft});
+      return acceptSuggestion({id: suggestionId, body: draft});
     }
     return createRule({
       ruleCreation: {

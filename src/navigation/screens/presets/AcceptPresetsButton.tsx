@@ -10,6 +10,11 @@ const AcceptPresetsButton = ({
   onAccepted,
 }: AcceptPresetsButtonProps) => (
   <>
+    {choice.startsSorting && (
+      <Text variant="caption" color="textSecondary" centered>
+        {FIRST_RULE_NOTICE}
+      </Text>
+    )}
     <Button
       label={choice.startsSorting ? 'Start sorting' : 'Add to my rules'}
       busy={choice.isAccepting}
@@ -18,11 +23,6 @@ const AcceptPresetsButton = ({
         if (await choice.acceptSelection()) onAccepted?.();
       }}
     />
-    {choice.startsSorting && (
-      <Text variant="caption" color="textSecondary" centered>
-        {FIRST_RULE_NOTICE}
-      </Text>
-    )}
   </>
 );
 

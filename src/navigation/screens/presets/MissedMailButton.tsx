@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import type {MessageSummary} from 'src/apis/generatedApi';
@@ -9,6 +8,7 @@ import Text from 'src/components/ui/Text';
 import {useSheet} from 'src/contexts/SheetProvider';
 import {formatNumber} from 'src/helpers/counts';
 import {getSenderName, getSubject} from 'src/helpers/messages';
+import {useOpenMessage} from 'src/hooks/messages/useOpenMessage';
 import {useTimeFormat} from 'src/hooks/time/useTimeFormat';
 import {spacing} from 'src/theme';
 
@@ -19,7 +19,7 @@ type MissedMailButtonProps = {
 };
 
 const MissedMailButton = ({missedCount, messages}: MissedMailButtonProps) => {
-  const navigation = useNavigation();
+  const openMessage = useOpenMessage();
   const {openSheet, closeSheet} = useSheet();
   const {formatRowTime} = useTimeFormat();
 
@@ -36,7 +36,7 @@ const MissedMailButton = ({missedCount, messages}: MissedMailButtonProps) => {
       }
       onPress={() => {
         closeSheet();
-        navigation.navigate('Message', {messageId: message.id});
+        openMessage(message);
       }}
     />
   );

@@ -41,7 +41,7 @@ const PresetOffer = ({onDismiss}: PresetOfferProps) => {
 export default PresetOffer;
 
 const styles = StyleSheet.create({
-  card: {paddingTop: spacing.xs},
+  card: {padding: spacing.lg, paddingTop: spacing.xs},
   header: {flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md},
   title: {flex: 1},
   footer: {gap: spacing.sm, paddingTop: spacing.md},

@@ -43,23 +43,24 @@ const PRESET_DETAILS: Record<PresetKey, {icon: IconName; description: string}> =
 const PresetRow = ({
   preset,
   selected,
-  messageCount,
+  messageCount = 0,
   showDescription,
   onToggle,
 }: PresetRowProps) => {
   const {key, name, targetIntray, accepted} = preset;
   const {icon, description} = PRESET_DETAILS[key];
   const intrayName = INTRAY_NAMES[targetIntray];
-  const outcome =
-    selected && messageCount
-      ? `${formatCount(messageCount, 'email')} to ${intrayName}`
-      : `To ${intrayName}`;
+  const hasMatches = selected && messageCount > 0;
+  const outcome = hasMatches
+    ? `${formatCount(messageCount, 'email')} to ${intrayName}`
+    : `To ${intrayName}`;
+  const shortSubtitle = hasMatches ? outcome : description;
 
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={targetIntray} size={40} />}
       title={name}
-      subtitle={showDescription ? `${description}\n${outcome}` : outcome}
+      subtitle={showDescription ? `${description}\n${outcome}` : shortSubtitle}
       trailing={
         accepted ? (
           <Tag label="Added" tone="neutral" />

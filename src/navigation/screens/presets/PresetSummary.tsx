@@ -10,6 +10,8 @@ import MissedMailButton from './MissedMailButton';
 
 type PresetSummaryProps = Pick<PresetChoice, 'previewQuery' | 'isImporting'>;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const PresetSummary = ({previewQuery, isImporting}: PresetSummaryProps) => {
   const {data: preview, isError, refetch} = previewQuery;
 
@@ -39,8 +41,8 @@ const PresetSummary = ({previewQuery, isImporting}: PresetSummaryProps) => {
         {isImporting ? 'In the mail imported so far' : 'In the last 30 days'}{' '}
         they would have notified you{' '}
         <Text variant="secondaryStrong">
-          {formatCount(intrayCounts.now, 'time')} instead of{' '}
-          {formatNumber(messageCount)}
+          {formatCount(intrayCounts.now, 'time').replace(' ', NO_BREAK_SPACE)}{' '}
+          instead of {formatNumber(messageCount)}
         </Text>
         {answeredCount > 0 &&
           `, and caught ${formatNumber(caughtCount)} of the ${formatCount(answeredCount, 'email')} you answered`}

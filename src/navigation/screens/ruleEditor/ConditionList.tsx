@@ -90,7 +90,7 @@ const ConditionList = ({form}: ConditionListProps) => {
 export default ConditionList;
 
 const styles = StyleSheet.create({
-  header: {paddingTop: spacing.md, paddingBottom: spacing.xs},
+  header: {paddingTop: spacing.md, paddingBottom: 6},
   matchModes: {flexDirection: 'row', gap: 6},
   cards: {gap: spacing.sm},
   addButton: {alignSelf: 'flex-start', marginStart: -spacing.lg},

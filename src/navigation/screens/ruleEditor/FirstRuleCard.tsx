@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   card: {
     gap: 2,
     marginBottom: spacing.lg,
-    paddingTop: 14,
+    padding: 14,
     paddingBottom: spacing.xs,
   },
 });

@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import {Pressable, View} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 
@@ -8,6 +7,7 @@ import Toggle from 'src/components/input/Toggle';
 import Icon from 'src/components/ui/Icon';
 import IconTile from 'src/components/ui/IconTile';
 import ListRow from 'src/components/ui/ListRow';
+import {playSelectionHaptic} from 'src/helpers/haptics';
 import {formatRuleSummary} from 'src/helpers/ruleSummary';
 import {useLabelNames} from 'src/hooks/rules/useLabelNames';
 import {
@@ -48,7 +48,7 @@ const RuleRow = ({
 
   const startDrag = () => {
     drag();
-    void Haptics.selectionAsync();
+    playSelectionHaptic();
   };
 
   return (

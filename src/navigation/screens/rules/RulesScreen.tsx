@@ -42,7 +42,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
       header={
         <ScreenHeader title="Rules" subtitle="The first match wins">
           <IconButton
-            icon="stats-chart-outline"
+            icon="bar-chart-outline"
             label="Your week"
             size={22}
             onPress={() => navigation.navigate('YourWeek')}
