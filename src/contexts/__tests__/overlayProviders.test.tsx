@@ -39,13 +39,15 @@ const pressButton = (name: string) =>
 
 describe('ToastProvider', () => {
   it('announces the message to screen readers', async () => {
+    const announceMessage = jest.spyOn(
+      AccessibilityInfo,
+      'announceForAccessibility',
+    );
     const {showToast} = await renderControls();
 
     await act(() => showToast({message: 'Archived'}));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Archived',
-    );
+    expect(announceMessage).toHaveBeenCalledWith('Archived');
   });
 
   it('hides a toast after its timeout', async () => {

@@ -26,7 +26,7 @@ const YourWeekScreen = ({navigation}: SignedInScreenProps<'YourWeek'>) => {
         <EmptyState
           artwork={<RulesArtwork />}
           title="Nothing sorted this week."
-          description="Once your rules sort new mail, you’ll see how many interruptions they saved you."
+          description="The interruptions you avoid show up here as your rules sort new mail."
         />
       )}
     </Screen>
