@@ -3,15 +3,13 @@ import type {Page} from '@playwright/test';
 import {expect, getTab, swipeRow, test} from './support';
 import {
   createTeamRule,
+  deliverBurst,
   deliverMessages,
   expectLabelledSubjects,
 } from './support/intrayMail';
 
 const SUBJECTS = ['Agenda', 'Budget', 'Contract'];
 const LONG_PRESS = {delay: 700};
-
-const createSubjects = (count: number) =>
-  Array.from({length: count}, (_, index) => `Update ${index + 1}`);
 
 const getRow = (page: Page, subject: string) =>
   page.getByText(subject, {exact: true}).filter({visible: true});
@@ -148,9 +146,7 @@ test.describe('Daily', () => {
     openApp,
   }) => {
     await createTeamRule(account, 'daily');
-    await Promise.all(
-      createSubjects(60).map(subject => deliverMessages(mailbox, [subject])),
-    );
+    await deliverBurst(mailbox, 60);
     await clock.advanceToTime('17:00');
     await deliverMessages(mailbox, ['Still held']);
     await openApp(account);
@@ -175,9 +171,7 @@ test.describe('Daily', () => {
     test.beforeEach(async ({page, account, mailbox, clock, openApp}) => {
       await deliverMessages(mailbox, ['Oldest']);
       await clock.advanceBy({minutes: 1});
-      await Promise.all(
-        createSubjects(119).map(subject => deliverMessages(mailbox, [subject])),
-      );
+      await deliverBurst(mailbox, 119);
       await clock.advanceBy({minutes: 1});
       await openApp(account);
       await getTab(page, 'Daily').click();
@@ -200,14 +194,24 @@ test.describe('Daily', () => {
         .poll(() => getRow(page, 'Oldest').boundingBox())
         .toEqual(box);
     });
-
-    test('new mail appears in view at the top of an unscrolled list', async ({
-      page,
-      mailbox,
-    }) => {
-      await deliverMessages(mailbox, ['Newest']);
-
-      await expect(getRow(page, 'Newest')).toBeInViewport();
-    });
   });
+});
+
+test('new mail appears in view at the top of an unscrolled list', async ({
+  page,
+  account,
+  mailbox,
+  clock,
+  openApp,
+}) => {
+  await createTeamRule(account, 'now');
+  await deliverBurst(mailbox, 15);
+  await clock.advanceBy({minutes: 1});
+  await openApp(account);
+  await expect(page.getByText('15 unread')).toBeVisible();
+
+  await deliverMessages(mailbox, ['Newest']);
+
+  await expect(page.getByText('16 unread')).toBeVisible();
+  await expect(getRow(page, 'Newest')).toBeInViewport();
 });

@@ -16,6 +16,15 @@ export async function deliverMessages(mailbox: Mailbox, subjects: string[]) {
   return ids;
 }
 
+/** Delivers `count` messages concurrently, in no particular order. */
+export function deliverBurst(mailbox: Mailbox, count: number) {
+  return Promise.all(
+    Array.from({length: count}, (_, index) =>
+      deliverMessages(mailbox, [`Update ${index + 1}`]),
+    ),
+  );
+}
+
 /** Sorts the mail of `deliverMessages` into `targetIntray`. */
 export function createTeamRule(
   account: Account,

@@ -30,9 +30,10 @@ export const getSubject = ({subject}: Pick<Message, 'subject'>): string =>
   subject || '(no subject)';
 
 /** Compares strings, which is valid because the server formats every time in UTC. */
-export const compareNewestFirst = (first: Message, second: Message): number =>
-  Number(first.receivedAt < second.receivedAt) -
-  Number(first.receivedAt > second.receivedAt);
+export const compareNewestFirst = (first: Message, second: Message): number => {
+  if (first.receivedAt === second.receivedAt) return 0;
+  return first.receivedAt > second.receivedAt ? -1 : 1;
+};
 
 const compareListOrder = (first: Message, second: Message): number =>
   SECTION_INDEXES[first.section] - SECTION_INDEXES[second.section] ||

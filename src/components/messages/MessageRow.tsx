@@ -134,5 +134,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21},
   fill: {flex: 1},
   unreadSubject: {fontWeight: '500'},
-  tag: {maxWidth: '50%'},
+  tag: {maxWidth: '55%'},
 }));

@@ -6,7 +6,7 @@ import {useMessageQuery} from 'src/hooks/messages/useMessageQuery';
 import {useDebouncedValue} from 'src/hooks/time/useDebouncedValue';
 import {selectIsOnline} from 'src/redux/connectionSlice';
 import {useAppSelector} from 'src/redux/hooks';
-import {selectMessagesById} from 'src/redux/mail/selectors';
+import {selectCachedMessages} from 'src/redux/mail/selectors';
 
 export type SearchScope = 'device' | 'server' | 'gmail';
 
@@ -26,7 +26,7 @@ export const useSearch = () => {
   const [text, setText] = useState('');
   const [onlineScope, setOnlineScope] = useState<SearchScope>('server');
   const isOnline = useAppSelector(selectIsOnline);
-  const messagesById = useAppSelector(selectMessagesById);
+  const cachedMessages = useAppSelector(selectCachedMessages);
 
   const query = text.trim();
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
@@ -39,9 +39,9 @@ export const useSearch = () => {
   const cachedMatches = useMemo(
     () =>
       query && !results.isLoaded
-        ? searchMessages(Object.values(messagesById), query)
+        ? searchMessages(cachedMessages, query)
         : undefined,
-    [messagesById, query, results.isLoaded],
+    [cachedMessages, query, results.isLoaded],
   );
 
   return {

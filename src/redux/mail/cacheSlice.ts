@@ -9,7 +9,6 @@ import {isListedIn, listIds} from 'src/helpers/messages';
 import {INTRAYS} from 'src/theme/intrays';
 
 import {applyCountChanges} from './countChanges';
-import type {MessagesById} from './pendingAction';
 import {actionConfirmed, actionQueued} from './queueSlice';
 
 export type CachedList = {
@@ -22,7 +21,7 @@ export type CachedList = {
 
 /** What the server last reported. Selectors apply the pending actions to it. */
 export type CacheState = {
-  messagesById: MessagesById;
+  messagesById: Record<string, Message>;
   lists: Record<Intray, CachedList>;
   summaries: IntraySummaries | null;
   lastSyncedAt: number | null;

@@ -1,13 +1,11 @@
 import {chunk, groupBy, pick} from 'es-toolkit';
 
-import type {Message, MessageChanges} from 'src/apis/generatedApi';
+import type {Intray, Message, MessageChanges} from 'src/apis/generatedApi';
 
-import type {MessagesById, UpdateCommand} from './pendingAction';
+import type {MessageLookup, UpdateCommand} from './pendingAction';
 
 export type MessageChange =
-  | {archived: true}
-  | {unread: boolean}
-  | {intray: Exclude<Message['intray'], 'unsorted'>};
+  {archived: true} | {unread: boolean} | {intray: Intray};
 
 type MessageReference = UpdateCommand['payload']['messages'][number];
 
@@ -52,7 +50,7 @@ const describeChange = (
 type UpdateOptions = {
   messageIds: string[];
   change: MessageChange;
-  messagesById: MessagesById;
+  getMessage: MessageLookup;
   /** The release time of the target intray, if a move starts a hold. */
   heldUntil: string | null;
 };
@@ -60,12 +58,12 @@ type UpdateOptions = {
 export const createUpdateCommands = ({
   messageIds,
   change,
-  messagesById,
+  getMessage,
   heldUntil,
 }: UpdateOptions): UpdateCommand[] => {
   // With a version, the server ignores an archive that a change in Gmail has superseded.
   const references = messageIds.map((id): MessageReference =>
-    'archived' in change ? {id, version: messagesById[id]?.version} : {id},
+    'archived' in change ? {id, version: getMessage(id)?.version} : {id},
   );
   return chunk(references, MAX_BATCH_SIZE).map(messages => ({
     ...describeChange(change, heldUntil),

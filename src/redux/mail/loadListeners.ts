@@ -3,7 +3,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {isNetworkError} from 'src/apis/apiErrors';
 import {generatedApi} from 'src/apis/generatedApi';
 import {selectAuthState} from 'src/redux/accountSlice';
-import {selectIsAppActive, selectIsOnline} from 'src/redux/connectionSlice';
+import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
 import type {AppStartListening, RootState} from 'src/redux/store';
 
 import {
@@ -29,7 +29,7 @@ const selectIsSignedIn = (state: RootState) =>
   selectAuthState(state) === 'signedIn';
 
 export const selectCanRefreshMail = (state: RootState): boolean =>
-  selectIsSignedIn(state) && selectIsOnline(state) && selectIsAppActive(state);
+  selectIsSignedIn(state) && selectIsActiveAndOnline(state);
 
 const addResourceListener = (
   startListening: AppStartListening,
@@ -39,18 +39,20 @@ const addResourceListener = (
     predicate: (_action, state) =>
       selectIsSignedIn(state) &&
       selectNextLoadKind(state, resource) !== undefined,
-    effect: async (_action, {dispatch, getState}) => {
+    effect: async (_action, api) => {
       // A nested dispatch may have started this load since the predicate's state was read.
-      const kind = selectNextLoadKind(getState(), resource);
+      const kind = selectNextLoadKind(api.getState(), resource);
       if (!kind) return;
 
-      dispatch(loadStarted(resource));
+      api.dispatch(loadStarted(resource));
       try {
-        await dispatch(loadResource(resource, kind));
-        dispatch(loadFinished({resource, hasFailed: false}));
+        await api.dispatch(loadResource(resource, kind));
+        api.dispatch(loadFinished({resource, hasFailed: false}));
       } catch (error) {
         // The offline bar reports a network error.
-        dispatch(loadFinished({resource, hasFailed: !isNetworkError(error)}));
+        api.dispatch(
+          loadFinished({resource, hasFailed: !isNetworkError(error)}),
+        );
       }
     },
   });
@@ -72,19 +74,19 @@ export const addLoadListeners = (startListening: AppStartListening) => {
     predicate: (action, state, previousState) =>
       changesMail(action) ||
       (selectCanRefreshMail(state) && !selectCanRefreshMail(previousState)),
-    effect: (_action, {dispatch}) => {
-      dispatch(mailRefreshRequested());
+    effect: (_action, api) => {
+      api.dispatch(mailRefreshRequested());
     },
   });
 
   startListening({
     actionCreator: actionConfirmed,
-    effect: ({payload: {action}}, {dispatch, getState}) => {
+    effect: ({payload: {action}}, api) => {
       if (action.kind === 'release') {
-        dispatch(reloadRequested(action.payload.intray));
+        api.dispatch(reloadRequested(action.payload.intray));
       }
-      if (selectPendingActionCount(getState()) === 0) {
-        dispatch(reloadRequested('summaries'));
+      if (selectPendingActionCount(api.getState()) === 0) {
+        api.dispatch(reloadRequested('summaries'));
       }
     },
   });

@@ -33,7 +33,7 @@ type Query<Data> = AppThunk<{
   unsubscribe: () => void;
 }>;
 
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 export const UNCACHED = {forceRefetch: true};
 

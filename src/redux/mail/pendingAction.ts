@@ -10,7 +10,7 @@ import {listIds} from 'src/helpers/messages';
 
 import type {CountChanges} from './countChanges';
 
-export type MessagesById = Record<string, Message>;
+export type MessageLookup = (id: string) => Message | undefined;
 
 export type UpdateCommand = {
   kind: 'move' | 'archive' | 'markUnread';
@@ -21,7 +21,12 @@ export type UpdateCommand = {
 
 export type ReleaseCommand = {
   kind: 'release';
-  payload: {intray: ScheduledIntray; heldMessageIds: string[]};
+  payload: {
+    intray: ScheduledIntray;
+    heldMessageIds: string[];
+    /** The latest release so far, which this one moves to the `earlier` section. */
+    releasedMessageIds: string[];
+  };
 };
 
 export type SendCommand = {
@@ -53,46 +58,30 @@ const applyPatch = weakMapMemoize(
 
 /** Skips ids that are not cached. */
 export const findMessages = (
-  messagesById: MessagesById,
+  getMessage: MessageLookup,
   ids: string[],
-): Message[] =>
-  ids.map(id => messagesById[id]).filter(message => message !== undefined);
-
-const predictRelease = (
-  {payload}: ReleaseCommand,
-  messagesById: MessagesById,
-): Message[] => {
-  const heldMessageIds = new Set(payload.heldMessageIds);
-  return Object.values(messagesById)
-    .filter(
-      ({id, intray, section}) =>
-        intray === payload.intray &&
-        (heldMessageIds.has(id) || section === 'released'),
-    )
-    .map(message =>
-      applyPatch(
-        message,
-        heldMessageIds.has(message.id) ? RELEASED_PATCH : EARLIER_PATCH,
-      ),
-    );
-};
+): Message[] => ids.map(getMessage).filter(message => message !== undefined);
 
 /**
  * Returns the messages that `command` affects, in their expected state. It is
- * idempotent, so `messagesById` may already reflect the command.
+ * idempotent, so `getMessage` may already reflect the command.
  */
 export const predictMessages = (
   command: Command,
-  messagesById: MessagesById,
+  getMessage: MessageLookup,
 ): Message[] => {
+  const patchMessages = (ids: string[], patch: Partial<Message>) =>
+    findMessages(getMessage, ids).map(message => applyPatch(message, patch));
+
   switch (command.kind) {
     case 'send':
       return [];
     case 'release':
-      return predictRelease(command, messagesById);
+      return [
+        ...patchMessages(command.payload.heldMessageIds, RELEASED_PATCH),
+        ...patchMessages(command.payload.releasedMessageIds, EARLIER_PATCH),
+      ];
     default:
-      return findMessages(messagesById, listIds(command.payload.messages)).map(
-        message => applyPatch(message, command.patch),
-      );
+      return patchMessages(listIds(command.payload.messages), command.patch);
   }
 };

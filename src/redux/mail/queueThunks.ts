@@ -25,7 +25,7 @@ import {
   selectHeldUntilAfterMove,
   selectIntrayMessages,
   selectIntraySummary,
-  selectMessagesById,
+  selectMessageLookup,
 } from './selectors';
 
 const queueCommand =
@@ -34,15 +34,15 @@ const queueCommand =
     overrides?: {id?: string; countChanges?: CountChanges},
   ): AppThunk =>
   (dispatch, getState) => {
-    const messagesById = selectMessagesById(getState());
-    const messages = predictMessages(command, messagesById);
+    const getMessage = selectMessageLookup(getState());
+    const messages = predictMessages(command, getMessage);
     const action = {
       ...command,
       id: createUuid(),
       createdAt: new Date().toISOString(),
       attempts: 0,
       countChanges: computeCountChanges(
-        findMessages(messagesById, listIds(messages)),
+        findMessages(getMessage, listIds(messages)),
         messages,
       ),
       ...overrides,
@@ -54,7 +54,7 @@ const queueCommand =
 export const queueMessageChange =
   (messageIds: string[], change: MessageChange): AppThunk<() => void> =>
   (dispatch, getState) => {
-    const messagesById = selectMessagesById(getState());
+    const getMessage = selectMessageLookup(getState());
     const heldUntil =
       'intray' in change
         ? selectHeldUntilAfterMove(getState(), change.intray)
@@ -62,7 +62,7 @@ export const queueMessageChange =
     const commands = createUpdateCommands({
       messageIds,
       change,
-      messagesById,
+      getMessage,
       heldUntil,
     });
     commands.forEach(command => dispatch(queueCommand(command)));
@@ -72,7 +72,7 @@ export const queueMessageChange =
         .flatMap(({kind, payload}) =>
           createUndoCommands(
             kind,
-            findMessages(messagesById, listIds(payload.messages)),
+            findMessages(getMessage, listIds(payload.messages)),
           ),
         )
         .forEach(command => dispatch(queueCommand(command)));
@@ -81,8 +81,10 @@ export const queueMessageChange =
 export const queueRelease =
   (intray: ScheduledIntray): AppThunk =>
   (dispatch, getState) => {
-    const heldMessages = selectIntrayMessages(getState(), intray).filter(
-      isHeld,
+    const messages = selectIntrayMessages(getState(), intray);
+    const heldMessages = messages.filter(isHeld);
+    const releasedMessages = messages.filter(
+      ({section}) => section === 'released',
     );
     // The summary also counts the held messages on pages that are not loaded.
     const heldCount = selectIntraySummary(getState(), intray)?.heldCount ?? 0;
@@ -91,7 +93,11 @@ export const queueRelease =
       queueCommand(
         {
           kind: 'release',
-          payload: {intray, heldMessageIds: listIds(heldMessages)},
+          payload: {
+            intray,
+            heldMessageIds: listIds(heldMessages),
+            releasedMessageIds: listIds(releasedMessages),
+          },
         },
         {
           countChanges: {

@@ -97,7 +97,8 @@ const requestAction =
         await dispatch(
           endpoints.releaseIntray.initiate(args, UNTRACKED),
         ).unwrap();
-        return predictMessages(action, selectConfirmedMessages(getState()));
+        const confirmedMessages = selectConfirmedMessages(getState());
+        return predictMessages(action, id => confirmedMessages[id]);
       }
       default:
         return dispatch(requestUpdate(action.payload, action.id));

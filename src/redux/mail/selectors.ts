@@ -12,42 +12,57 @@ import {
   selectConfirmedSummaries,
 } from './cacheSlice';
 import {applyCountChanges} from './countChanges';
-import {findMessages, predictMessages} from './pendingAction';
+import {
+  type MessageLookup,
+  findMessages,
+  predictMessages,
+} from './pendingAction';
 import {selectPendingActions} from './queueSlice';
 
 export {selectPendingActionCount, selectPendingActions} from './queueSlice';
 
-/** The cached messages with the pending actions applied, in queue order. */
-export const selectMessagesById = createSelector(
+/**
+ * Looks up a cached message with the pending actions applied, in queue order.
+ * It is a function so that an action does not copy the whole cache.
+ */
+export const selectMessageLookup = createSelector(
   [selectConfirmedMessages, selectPendingActions],
-  (confirmedMessages, actions) => {
-    const messagesById = {...confirmedMessages};
+  (confirmedMessages, actions): MessageLookup => {
+    const predictedMessages = new Map<string, Message>();
+    const getMessage = (id: string) =>
+      predictedMessages.get(id) ?? confirmedMessages[id];
     for (const action of actions) {
-      for (const message of predictMessages(action, messagesById)) {
-        messagesById[message.id] = message;
+      for (const message of predictMessages(action, getMessage)) {
+        predictedMessages.set(message.id, message);
       }
     }
-    return messagesById;
+    return getMessage;
   },
+);
+
+export const selectCachedMessages = createSelector(
+  [selectMessageLookup, selectConfirmedMessages],
+  (getMessage, confirmedMessages) =>
+    findMessages(getMessage, Object.keys(confirmedMessages)),
 );
 
 export const selectMessage = (
   state: RootState,
   id: string,
-): Message | undefined => selectMessagesById(state)[id];
+): Message | undefined => selectMessageLookup(state)(id);
 
 export const selectMessages = (state: RootState, ids: string[]): Message[] =>
-  findMessages(selectMessagesById(state), ids);
+  findMessages(selectMessageLookup(state), ids);
 
 const createListSelector = (intray: Intray) =>
   createSelector(
     [
-      selectMessagesById,
+      selectMessageLookup,
       (state: RootState) => selectCachedList(state, intray).ids,
     ],
-    (messagesById, ids) =>
+    (getMessage, ids) =>
       sortInListOrder(
-        findMessages(messagesById, ids).filter(message =>
+        findMessages(getMessage, ids).filter(message =>
           isListedIn(message, intray),
         ),
       ),

@@ -41,7 +41,7 @@ const truncateCache = (state: RootState): CacheState => {
     truncateList(state, intray),
   );
   const messages = findMessages(
-    mailCache.messagesById,
+    id => mailCache.messagesById[id],
     Object.values(lists).flatMap(list => list.ids),
   );
   return {

@@ -38,6 +38,5 @@ const styles = StyleSheet.create({
   banners: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
   },
 });

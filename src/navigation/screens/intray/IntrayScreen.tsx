@@ -29,9 +29,6 @@ import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
 
-// Without the threshold, new mail would be inserted above the top of an unscrolled list.
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: 24};
-
 const getItemKey = (item: ListItem) => item.id;
 
 const getItemType = (item: ListItem) =>
@@ -63,7 +60,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         <IntraySectionHeader
           intray={intray}
           title={item.title}
-          hasArchiveAll={item.hasArchiveAll}
+          hasArchiveAll={item.hasArchiveAll && !isSelecting}
         />
       ) : (
         <IntrayRow
@@ -95,7 +92,6 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Intray} from 'src/apis/generatedApi';
 import SectionHeader from 'src/components/ui/SectionHeader';
@@ -9,7 +9,7 @@ import ArchiveAllButton from './ArchiveAllButton';
 
 type IntraySectionHeaderProps = {
   intray: Intray;
-  title: string;
+  title: string | undefined;
   hasArchiveAll: boolean;
 };
 
@@ -17,19 +17,24 @@ const IntraySectionHeader = ({
   intray,
   title,
   hasArchiveAll,
-}: IntraySectionHeaderProps) => (
-  <SectionHeader
-    title={title}
-    trailing={
-      hasArchiveAll && intray !== 'now' && <ArchiveAllButton intray={intray} />
-    }
-    style={styles.header}
-  />
-);
+}: IntraySectionHeaderProps) =>
+  title === undefined ? (
+    <View style={styles.spacer} />
+  ) : (
+    <SectionHeader
+      title={title}
+      trailing={
+        hasArchiveAll &&
+        intray !== 'now' && <ArchiveAllButton intray={intray} />
+      }
+      style={styles.header}
+    />
+  );
 
 export default memo(IntraySectionHeader);
 
 const styles = StyleSheet.create({
+  spacer: {height: spacing.xs},
   header: {
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,

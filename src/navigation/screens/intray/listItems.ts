@@ -2,7 +2,7 @@ import type {Intray, Message, MessageSection} from 'src/apis/generatedApi';
 
 type HeaderItem = {
   id: string;
-  title: string;
+  title: string | undefined;
   hasArchiveAll: boolean;
 };
 
@@ -28,7 +28,11 @@ const getSectionTitle = (
   return intray === 'now' ? undefined : 'In your inbox';
 };
 
-/** Inserts a header before each section. The first section of released mail offers "Archive all". */
+/**
+ * Inserts a header before each section, even an untitled one: FlashList keeps
+ * its first visible item in position, so new mail would otherwise be inserted
+ * out of view, above the first row.
+ */
 export const buildListItems = (
   intray: Intray,
   messages: Message[],
@@ -40,13 +44,10 @@ export const buildListItems = (
 
   messages.forEach((message, index) => {
     const {section} = message;
-    const title =
-      section !== messages[index - 1]?.section &&
-      getSectionTitle(intray, section, index === 0);
-    if (title) {
+    if (section !== messages[index - 1]?.section) {
       items.push({
-        id: `header-${section}`,
-        title,
+        id: index === 0 ? 'header-top' : `header-${section}`,
+        title: getSectionTitle(intray, section, index === 0),
         hasArchiveAll: section === firstReleasedSection,
       });
     }

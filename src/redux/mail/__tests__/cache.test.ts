@@ -19,9 +19,9 @@ import type {MessageChange} from '../commands';
 import {mailRefreshRequested} from '../loadSlice';
 import {queueMessageChange} from '../queueThunks';
 import {
+  selectCachedMessages,
   selectIntrayMessages,
   selectMessage,
-  selectMessagesById,
 } from '../selectors';
 
 const getNowMessages = (store: AppStore) =>
@@ -163,5 +163,5 @@ it('discards a response that arrives after sign-out', async () => {
 
   await deliverList();
 
-  expect(selectMessagesById(getStore().getState())).toEqual({});
+  expect(selectCachedMessages(getStore().getState())).toEqual([]);
 });

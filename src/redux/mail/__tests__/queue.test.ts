@@ -2,7 +2,6 @@ import {act, screen} from '@testing-library/react-native';
 
 import type {Backend} from 'dev/backend/createBackend';
 import {BackendError} from 'dev/backend/routing';
-import {pressButton} from 'dev/testing/interactions';
 import {
   UPDATE_ROUTE,
   deferResponse,
