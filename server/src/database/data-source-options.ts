@@ -1,7 +1,16 @@
+import type {ClientBase} from 'pg';
 import type {DataSourceOptions} from 'typeorm';
 
 import {ENTITIES} from './entities.js';
 import {MIGRATIONS} from './migrations/index.js';
+
+async function prepareConnection(client: ClientBase): Promise<void> {
+  // TypeORM adds its listener after a checkout, and an earlier error event would
+  // end the process. The next query on the connection fails instead.
+  client.on('error', () => undefined);
+  // A frozen or unreachable process must not hold an account or a scheduled task locked.
+  await client.query(`SET idle_in_transaction_session_timeout = '60s'`);
+}
 
 export function createDataSourceOptions(
   url: string,
@@ -11,6 +20,7 @@ export function createDataSourceOptions(
     type: 'postgres',
     url,
     poolSize,
+    extra: {onConnect: prepareConnection},
     entities: ENTITIES,
     migrations: MIGRATIONS,
     synchronize: false,
