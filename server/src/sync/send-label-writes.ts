@@ -59,9 +59,20 @@ async function sendBatch(
   } catch (error) {
     // One bad id must not block the rest of the batch.
     return isGmailError(error, 'notFound', 'rejected')
-      ? sendIndividually(sender, writes)
+      ? resendIndividually(sender, writes)
       : writes.map(write => createFailure(write, error));
   }
+}
+
+/** The failed batch may have been applied in part, so a later refusal does not prove that a write had no effect. */
+async function resendIndividually(
+  sender: Sender,
+  writes: LabelWrite[],
+): Promise<WriteResult[]> {
+  const results = await sendIndividually(sender, writes);
+  return results.map(result =>
+    result.outcome === 'refused' ? {...result, outcome: 'unconfirmed'} : result,
+  );
 }
 
 function sendIndividually(

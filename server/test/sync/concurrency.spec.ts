@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {SyncService} from '../../src/sync/sync.service.js';
@@ -127,6 +128,31 @@ describe('concurrent changes', () => {
     await server.advanceClock(WRITE_LIFETIME);
 
     expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
+  });
+
+  it('releases a hold that a failed batch applied in part', async () => {
+    const {mailbox} = account;
+    const batchWrite = mailbox.faults.pauseCall({
+      method: 'messages.batchModify',
+    });
+    const {id} = await account.deliverMessage(NOW_MAIL);
+    const otherMessages = await Promise.all(
+      range(10).map(() => account.deliverMessage(NOW_MAIL)),
+    );
+    await account.api.post('/messages/batch', {
+      messages: [{id}, ...otherMessages],
+      changes: {intray: 'daily'},
+    });
+    await batchWrite.reached;
+
+    mailbox.modifyLabels(id, {remove: ['INBOX']}, 'client');
+    mailbox.faults.inject({kind: 'notFound', method: 'messages.batchModify'});
+    mailbox.faults.inject({kind: 'rateLimited', messageId: id});
+    batchWrite.resume();
+    await account.waitUntilIdle();
+    await server.advanceClockToTime('17:00');
+
+    expect(mailbox.getLabelNames(id)).toContain('INBOX');
   });
 
   it('writes later changes while one message keeps failing', async () => {
