@@ -6,5 +6,5 @@ export default defineConfig(baseConfig, {
   testDir: '.',
   testMatch: '*.check.ts',
   globalSetup: '../support/serveApp.ts',
-  fullyParallel: true,
+  reporter: [['list', {printSteps: true}]],
 });

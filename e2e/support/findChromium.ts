@@ -4,11 +4,11 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const {CHROMIUM_PATH, PATH = ''}: Record<string, string | undefined> =
-    process.env;
+  const searchPath = process.env.PATH ?? '';
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    searchPath
+      .split(path.delimiter)
       .flatMap(directory =>
         EXECUTABLE_NAMES.map(name => path.join(directory, name)),
       )

@@ -36,6 +36,7 @@ function buildDeviceStorage({sessionToken, pushToken}: Account) {
 
 export const test = base.extend<TestFixtures, {server: ServerUrls}>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide, {project}) => {
       const appOrigin = new URL(project.use.baseURL ?? '').origin;
       const {apiUrl, fakesUrl, stop} = await startServerProcess(
