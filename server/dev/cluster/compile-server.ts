@@ -1,4 +1,4 @@
-import {type Options, transformFile} from '@swc/core';
+import {transformFile} from '@swc/core';
 import {glob, mkdir, mkdtemp, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
@@ -7,7 +7,7 @@ const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 const CACHE_DIRECTORY = path.join(SERVER_DIRECTORY, 'node_modules/.cache');
 
 /** The equivalent of tsconfig.json. */
-const COMPILER_OPTIONS: Options = {
+const COMPILER_OPTIONS = {
   jsc: {
     target: 'es2024',
     parser: {syntax: 'typescript', decorators: true},
@@ -18,7 +18,7 @@ const COMPILER_OPTIONS: Options = {
     },
     rewriteRelativeImportExtensions: true,
   },
-};
+} as const;
 
 export function getCompiledPath(
   outputDirectory: string,
