@@ -19,7 +19,7 @@ export type MessageFacts = Pick<Message, (typeof MESSAGE_FACT_COLUMNS)[number]>;
 export type RuleCriteria = Pick<Rule, 'matchMode' | 'conditions'>;
 export type OrderedRule = RuleCriteria & Pick<Rule, 'position' | 'enabled'>;
 
-type NormalizedFacts = MessageFacts & {fromDomain: string};
+type NormalizedFacts = MessageFacts & {fromDomains: Set<string>};
 type Predicate = (facts: NormalizedFacts) => boolean;
 
 /** Returns the first enabled rule, by position, that matches `message`. */
@@ -56,7 +56,7 @@ export function filterMatchingMessages<T extends MessageFacts>(
 function normalizeFacts(message: MessageFacts): NormalizedFacts {
   return {
     fromAddress: normalizeAddress(message.fromAddress),
-    fromDomain: normalizeDomain(getAddressDomain(message.fromAddress)),
+    fromDomains: new Set(listEnclosingDomains(message.fromAddress)),
     subject: normalizeText(message.subject),
     receivedLabelIds: message.receivedLabelIds.map(normalizeText),
     toMeOnly: message.toMeOnly,
@@ -67,7 +67,17 @@ function normalizeFacts(message: MessageFacts): NormalizedFacts {
 }
 
 function normalizeAddress(address: string): string {
-  return normalizeText(address).replace(/(?<=@)[^@]+$/, normalizeDomain);
+  const domainIndex = address.lastIndexOf('@') + 1;
+  return (
+    normalizeText(address.slice(0, domainIndex)) +
+    normalizeDomain(address.slice(domainIndex))
+  );
+}
+
+/** The domain of `address` and each of its parent domains. */
+function listEnclosingDomains(address: string): string[] {
+  const labels = normalizeDomain(getAddressDomain(address)).split('.');
+  return labels.map((_label, index) => labels.slice(index).join('.'));
 }
 
 function compileCriteria({matchMode, conditions}: RuleCriteria): Predicate {
@@ -90,10 +100,7 @@ function compileComparison({field, value}: Condition): Predicate {
     }
     case 'fromDomain': {
       const domain = normalizeDomain(value);
-      const subdomainSuffix = `.${domain}`;
-      return facts =>
-        facts.fromDomain === domain ||
-        facts.fromDomain.endsWith(subdomainSuffix);
+      return facts => facts.fromDomains.has(domain);
     }
     case 'subjectContains': {
       const text = normalizeText(value);

@@ -1,5 +1,12 @@
+/** Finds anything other than printable ASCII with single spaces. */
+const IRREGULAR_TEXT_PATTERN = /[^ -~]| {2}/;
+
 /** Folds the differences that rule comparisons ignore: Unicode form, case, quote style and spacing. */
 export function normalizeText(text: string): string {
+  // A preview normalises thousands of strings, and most need only this.
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) {
+    return text.trim().toLowerCase();
+  }
   return (
     text
       .normalize('NFKC')
