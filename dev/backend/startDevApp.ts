@@ -1,7 +1,8 @@
 // `npm run dev:app`: serves the in-memory backend and starts Expo against it.
 import {createRequestListener} from '@remix-run/node-fetch-server';
-import {spawn} from 'node:child_process';
 import {createServer} from 'node:http';
+
+import {startExpo} from 'dev/scripts/startExpo';
 
 import {createBackend} from './createBackend';
 import {FAULT_KINDS} from './faults';
@@ -35,16 +36,6 @@ const requestListener = createRequestListener(request => {
   return backend.handleRequest(request);
 });
 
-const startExpo = () =>
-  spawn('expo', ['start', ...process.argv.slice(2), 'dev'], {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      EXPO_PUBLIC_API_URL: API_URL,
-      EXPO_PUBLIC_FAKES_URL: API_URL,
-    },
-  }).on('exit', exitCode => process.exit(exitCode));
-
 createServer((request, response) => {
   response.setHeaders(CORS_HEADERS);
   requestListener(request, response);
@@ -53,5 +44,7 @@ createServer((request, response) => {
   console.log(
     `Faults: curl -X POST '${API_URL}${FAULTS_PATH}?kind=<${FAULT_KINDS.join('|')}|none>'`,
   );
-  startExpo();
+  const expo = startExpo({apiUrl: API_URL, fakesUrl: API_URL});
+  process.on('SIGTERM', () => expo.kill());
+  expo.on('exit', exitCode => process.exit(exitCode));
 });

@@ -3,6 +3,8 @@ import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {accountApi} from 'src/apis/accountApi';
 import type {SettingsChanges} from 'src/apis/generatedApi';
 
+import type {RootState} from './store';
+
 /** A PATCH /settings request in flight. If it fails, its removal is the rollback. */
 type PendingUpdate = {requestId: string; changes: SettingsChanges};
 
@@ -28,4 +30,5 @@ export const settingsChangesSlice = createSlice({
       ),
 });
 
-export const selectSettingsChanges = settingsChangesSlice.selectSlice;
+export const selectSettingsChanges = (state: RootState) =>
+  state.settingsChanges;

@@ -48,10 +48,11 @@ export const createAppStore = (dependencies: AppDependencies) => {
   >({extra: dependencies});
   addListeners(listenerMiddleware.startListening);
 
-  const reducer: Reducer<RootState> = persistReducer(
+  // redux-persist's declarations would otherwise make the state `any`.
+  const reducer = persistReducer(
     persistConfig,
     rootReducer,
-  );
+  ) as unknown as Reducer<RootState>;
   const store = configureStore({
     reducer,
     middleware: getDefaultMiddleware =>
