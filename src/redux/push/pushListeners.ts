@@ -1,6 +1,5 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 
-import {summariesReceived} from 'src/redux/mail/cacheSlice';
 import {selectCanRefreshMail} from 'src/redux/mail/loadListeners';
 import {loadFinished} from 'src/redux/mail/loadSlice';
 import {actionQueued} from 'src/redux/mail/queueSlice';
@@ -17,9 +16,13 @@ import {
 export const addPushListeners = (startListening: AppStartListening) => {
   // A push changes the badge without the store knowing, so an unchanged count is set too.
   startListening({
-    matcher: isAnyOf(actionQueued, summariesReceived),
-    effect: (_action, {getState, extra}) =>
-      extra.services.push.setBadgeCount(selectUnreadCount(getState(), 'now')),
+    predicate: action =>
+      actionQueued.match(action) ||
+      (loadFinished.match(action) && action.payload.resource === 'summaries'),
+    effect: (_action, api) =>
+      api.extra.services.push.setBadgeCount(
+        selectUnreadCount(api.getState(), 'now'),
+      ),
   });
 
   startListening({

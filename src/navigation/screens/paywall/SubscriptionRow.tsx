@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {useGetSubscriptionQuery} from 'src/apis/subscriptionApi';
 import SettingsRow from 'src/components/ui/SettingsRow';
 import {formatEntitlementStatus} from 'src/helpers/subscription';
 import {useAccount} from 'src/hooks/account/useAccount';
@@ -7,6 +8,8 @@ import {useAccount} from 'src/hooks/account/useAccount';
 const SubscriptionRow = () => {
   const navigation = useNavigation();
   const {entitlement} = useAccount();
+  // Prefetched, so that a subscriber's Paywall does not open on the offer.
+  useGetSubscriptionQuery();
 
   return (
     <SettingsRow

@@ -14,7 +14,7 @@ export const PAYWALL_NOTICES: Record<
   offline: {
     icon: 'cloud-offline',
     title: 'You’re offline',
-    description: 'Reconnect to subscribe or restore a purchase.',
+    description: 'Reconnect to start or manage a subscription.',
   },
   serverError: {
     icon: 'alert-circle',

@@ -4,8 +4,25 @@ import {Platform} from 'react-native';
 
 import {nativePush} from '../nativePush';
 
-jest.mock('expo-notifications');
-jest.mock('expo-task-manager');
+// The Android preset lacks the native modules that automatic mocking would load.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {LOW: 4, DEFAULT: 5, HIGH: 6},
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({defineTask: jest.fn()}));
 
 const library = jest.mocked(Notifications);
 const MESSAGE_DATA = {kind: 'message', messageId: 'm1'};
@@ -34,13 +51,11 @@ const registerHandlers = () => {
 };
 
 const runBackgroundTask = (data: object) =>
-  jest
-    .mocked(TaskManager.defineTask)
-    .mock.lastCall?.[1]({
-      data,
-      error: null,
-      executionInfo: {eventId: '1', taskName: 'task'},
-    });
+  jest.mocked(TaskManager.defineTask).mock.lastCall?.[1]({
+    data,
+    error: null,
+    executionInfo: {eventId: '1', taskName: 'task'},
+  });
 
 beforeEach(() => {
   library.getExpoPushTokenAsync.mockResolvedValue({

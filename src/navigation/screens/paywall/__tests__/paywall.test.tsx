@@ -28,7 +28,7 @@ const launchApp = () => renderApp({backend, services: {billing}});
 const openPaywall = async () => {
   const app = await launchApp();
   await openTab('Settings');
-  await pressButton(/^Subscription/);
+  await pressButton(/Subscription/);
   return app;
 };
 
