@@ -80,7 +80,7 @@ export function planPushes(
   recipient: Recipient,
   now: Date,
 ): PushPlan {
-  const isQuiet = isQuietTime(recipient, now);
+  const isQuiet = isQuietTime(recipient, recipient.timezone, now);
   const [deferredEntries, dueEntries] = partition(
     entries,
     entry => isQuiet && !ignoresQuietHours(entry, now),

@@ -51,7 +51,7 @@ export class PushDeliveryService implements OnModuleInit {
   private async enqueueDeferredEntries(now: Date): Promise<void> {
     const accounts = await this.outbox.listDeferredAccounts();
     const accountIds = accounts
-      .filter(account => !isQuietTime(account, now))
+      .filter(account => !isQuietTime(account, account.timezone, now))
       .map(account => account.accountId);
     await this.jobQueue.enqueueForAccounts(PUSH_QUEUE, accountIds);
   }

@@ -57,7 +57,9 @@ export class PushOutbox {
       .getMany();
   }
 
-  listDeferredAccounts(): Promise<(QuietHours & {accountId: string})[]> {
+  listDeferredAccounts(): Promise<
+    (QuietHours & {accountId: string; timezone: string})[]
+  > {
     return this.dataSource.query(
       `SELECT "accountId", timezone, "quietHoursEnabled", "quietHoursStart", "quietHoursEnd"
          FROM settings JOIN account ON account.id = settings."accountId"

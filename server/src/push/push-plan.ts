@@ -5,6 +5,7 @@ import type {QuietHours} from './quiet-hours.js';
 
 /** The state of an account at the time of sending. */
 export interface Recipient extends QuietHours {
+  timezone: string;
   pushEnabled: boolean;
   pushToken: string | null;
   hidePushContent: boolean;

@@ -6,7 +6,6 @@ const OVERNIGHT: QuietHours = {
   quietHoursEnabled: true,
   quietHoursStart: '22:00',
   quietHoursEnd: '07:00',
-  timezone: 'UTC',
 };
 
 const createUtcTime = (time: string) => new Date(`2027-01-11T${time}:00Z`);
@@ -19,7 +18,7 @@ describe('isQuietTime', () => {
     ['06:59', true],
     ['07:00', false],
   ])('at %s is %s for a range that crosses midnight', (time, expected) => {
-    expect(isQuietTime(OVERNIGHT, createUtcTime(time))).toBe(expected);
+    expect(isQuietTime(OVERNIGHT, 'UTC', createUtcTime(time))).toBe(expected);
   });
 
   it.each([
@@ -30,24 +29,23 @@ describe('isQuietTime', () => {
     expect(
       isQuietTime(
         {...OVERNIGHT, quietHoursStart: '09:00', quietHoursEnd: '12:00'},
+        'UTC',
         createUtcTime(time),
       ),
     ).toBe(expected);
   });
 
   it("uses the account's timezone", () => {
-    expect(
-      isQuietTime(
-        {...OVERNIGHT, timezone: 'Asia/Tokyo'},
-        createUtcTime('14:00'),
-      ),
-    ).toBe(true);
+    expect(isQuietTime(OVERNIGHT, 'Asia/Tokyo', createUtcTime('14:00'))).toBe(
+      true,
+    );
   });
 
   it('is false while quiet hours are off', () => {
     expect(
       isQuietTime(
         {...OVERNIGHT, quietHoursEnabled: false},
+        'UTC',
         createUtcTime('23:00'),
       ),
     ).toBe(false);
@@ -57,6 +55,7 @@ describe('isQuietTime', () => {
     expect(
       isQuietTime(
         {...OVERNIGHT, quietHoursEnd: '22:00'},
+        'UTC',
         createUtcTime('22:00'),
       ),
     ).toBe(false);

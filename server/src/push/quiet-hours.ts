@@ -5,15 +5,18 @@ import type {Settings} from '../settings/settings.entity.js';
 export type QuietHours = Pick<
   Settings,
   'quietHoursEnabled' | 'quietHoursStart' | 'quietHoursEnd'
-> & {timezone: string};
+>;
 
 /** The start is inclusive and the end exclusive, so equal times select nothing. */
-export function isQuietTime(quietHours: QuietHours, now: Date): boolean {
+export function isQuietTime(
+  quietHours: QuietHours,
+  timezone: string,
+  now: Date,
+): boolean {
   const {
     quietHoursEnabled,
     quietHoursStart: start,
     quietHoursEnd: end,
-    timezone,
   } = quietHours;
   if (!quietHoursEnabled) {
     return false;

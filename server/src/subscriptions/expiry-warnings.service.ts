@@ -42,10 +42,7 @@ export class ExpiryWarningsService implements OnModuleInit {
         now,
       );
       // A warning deferred in the outbox would be wrong if the user subscribed meanwhile.
-      const isQuiet = isQuietTime(
-        {...account.settings, timezone: account.timezone},
-        now,
-      );
+      const isQuiet = isQuietTime(account.settings, account.timezone, now);
       if (
         endsAt &&
         !isQuiet &&

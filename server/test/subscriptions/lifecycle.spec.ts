@@ -27,7 +27,9 @@ describe.each(storeSchema.options)('a subscription in store %s', storeName => {
   });
   beforeEach(async () => {
     store.fake.fault = undefined;
-    account = await createTrialAccount(server);
+    // Without Setup, advancing the clock syncs no mailbox.
+    account = await createTrialAccount(server, {skipSetup: true});
+    await account.api.patch('/settings', {pushToken: account.pushToken});
     purchase = await store.subscribeAccount(account);
   });
   afterAll(() => server.close());
