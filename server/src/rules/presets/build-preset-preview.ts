@@ -1,5 +1,3 @@
-import {countBy} from 'es-toolkit';
-
 import type {Intray} from '../../messages/intray.js';
 import {compileRules} from '../evaluate-rules.js';
 import {mapMessageSummary} from '../preview/message-summary.dto.js';
@@ -36,11 +34,8 @@ export function buildPresetPreview({
     const rule = findRule(message);
     return {message, rule, intray: rule?.targetIntray ?? unmatchedIntray};
   });
-  const {
-    now = 0,
-    daily = 0,
-    weekly = 0,
-  }: Partial<Record<Intray, number>> = countBy(decisions, ({intray}) => intray);
+  const countMessages = (intray: Intray) =>
+    decisions.filter(decision => decision.intray === intray).length;
   const delayedMessages = decisions
     .filter(({intray}) => intray !== 'now')
     .map(({message}) => message);
@@ -49,7 +44,11 @@ export function buildPresetPreview({
 
   return {
     messageCount: messages.length,
-    intrayCounts: {now, daily, weekly},
+    intrayCounts: {
+      now: countMessages('now'),
+      daily: countMessages('daily'),
+      weekly: countMessages('weekly'),
+    },
     presetCounts: presets.map(preset => ({
       key: preset.key,
       messageCount: decisions.filter(
