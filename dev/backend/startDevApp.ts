@@ -1,21 +1,14 @@
 // `npm run dev:app`: serves the in-memory backend and starts Expo against it.
-import {createRequestListener} from '@remix-run/node-fetch-server';
-import {createServer} from 'node:http';
-
 import {startExpo} from 'dev/scripts/startExpo';
 
 import {createBackend} from './createBackend';
+import {createCorsServer} from './createCorsServer';
 import {FAULT_KINDS} from './faults';
 
 const HOST = process.env.DEV_HOST ?? '127.0.0.1';
 const PORT = 4020;
 const API_URL = `http://${HOST}:${PORT}`;
 const FAULTS_PATH = '/control/faults';
-const CORS_HEADERS = new Map([
-  ['Access-Control-Allow-Origin', '*'],
-  ['Access-Control-Allow-Methods', '*'],
-  ['Access-Control-Allow-Headers', 'Authorization, *'],
-]);
 
 const backend = createBackend();
 
@@ -28,18 +21,14 @@ const switchFault = (requestedKind: string | null) => {
   return Response.json({fault: kind ?? 'none'});
 };
 
-const requestListener = createRequestListener(request => {
+const server = createCorsServer(request => {
   const {pathname, searchParams} = new URL(request.url);
-  if (request.method === 'OPTIONS') return new Response(null, {status: 204});
   if (request.method === 'POST' && pathname === FAULTS_PATH)
     return switchFault(searchParams.get('kind'));
   return backend.handleRequest(request);
 });
 
-createServer((request, response) => {
-  response.setHeaders(CORS_HEADERS);
-  requestListener(request, response);
-}).listen(PORT, HOST, () => {
+server.listen(PORT, HOST, () => {
   console.log(`In-memory backend: ${API_URL}`);
   console.log(
     `Faults: curl -X POST '${API_URL}${FAULTS_PATH}?kind=<${FAULT_KINDS.join('|')}|none>'`,

@@ -26,7 +26,10 @@ type TestFixtures = {
 const DEMO_EMAIL_ADDRESS = 'sam@larkfield.test';
 
 /** What the dev entry's services store on a device that is signed in and allows notifications. */
-function buildDeviceStorage({sessionToken, pushToken}: Account) {
+export function buildDeviceStorage({
+  sessionToken,
+  pushToken,
+}: Pick<Account, 'sessionToken' | 'pushToken'>) {
   return [
     {name: 'stillpost.secure.sessionToken', value: sessionToken},
     {name: 'stillpost.push.token', value: pushToken},
