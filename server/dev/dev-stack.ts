@@ -1,4 +1,5 @@
 import type {NestExpressApplication} from '@nestjs/platform-express';
+import {DataSource} from 'typeorm';
 
 import type {Config} from '../src/config/config.js';
 import {createApp} from '../src/create-app.js';
@@ -53,6 +54,10 @@ export class DevStack {
       throw new Error('The app is stopped; call startApp first');
     }
     return this.runningApp;
+  }
+
+  get dataSource(): DataSource {
+    return this.app.get(DataSource);
   }
 
   async startApp(): Promise<void> {

@@ -1,5 +1,3 @@
-import {DataSource} from 'typeorm';
-
 import {Scheduler} from '../src/jobs/scheduler.service.js';
 import type {DevStack} from './dev-stack.js';
 import {waitUntil} from './wait-until.js';
@@ -13,13 +11,13 @@ export interface IdleOptions {
 }
 
 async function hasPendingJobs(
-  stack: DevStack,
+  {dataSource}: Pick<DevStack, 'dataSource'>,
   {accountId, ignoreRetries}: IdleOptions,
 ): Promise<boolean> {
   const states = ignoreRetries
     ? ['created', 'active']
     : ['created', 'active', 'retry'];
-  const jobs = await stack.app.get(DataSource).query<unknown[]>(
+  const jobs = await dataSource.query<unknown[]>(
     `SELECT id FROM pgboss.job
      WHERE state::text = ANY($1) AND ($2::text IS NULL OR data->>'accountId' = $2) LIMIT 1`,
     [states, accountId ?? null],
@@ -29,7 +27,7 @@ async function hasPendingJobs(
 
 /** Waits until no notification is being delivered and no job is queued or running. */
 export async function waitUntilIdle(
-  stack: DevStack,
+  stack: Pick<DevStack, 'dataSource' | 'fakes'>,
   options: IdleOptions = {},
 ): Promise<void> {
   const {pubSub} = stack.fakes;

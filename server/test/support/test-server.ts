@@ -1,5 +1,4 @@
 import {DateTime, Duration, type DurationLikeObject} from 'luxon';
-import {DataSource} from 'typeorm';
 import {inject} from 'vitest';
 
 import {AdjustableClock} from '../../dev/adjustable-clock.js';
@@ -36,7 +35,7 @@ export class TestServer {
   }
 
   get dataSource() {
-    return this.app.get(DataSource);
+    return this.stack.dataSource;
   }
 
   get fakes() {

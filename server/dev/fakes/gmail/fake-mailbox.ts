@@ -251,7 +251,7 @@ export class FakeMailbox {
     this.state.watch = null;
   }
 
-  private storeMessage(
+  storeMessage(
     content: Omit<
       StoredMessage,
       'id' | 'threadId' | 'historyId' | 'sequenceNumber'

@@ -8,6 +8,7 @@ export const PUBSUB_SERVICE_ACCOUNT =
 
 const ACKNOWLEDGING_STATUS_CODES = [200, 201, 202, 204];
 const ACKNOWLEDGEMENT_DEADLINE_MS = 10_000;
+const TOKEN_REUSE_PERIOD_MS = 30 * 60_000;
 const REDELIVERY_DELAYS_MS = [1000, 2000, 4000, 8000];
 
 /** Pub/Sub push subscriptions with OIDC authentication, one per topic. */
@@ -15,6 +16,10 @@ export class FakePubSub {
   /** Push requests started so far, redeliveries included. */
   requestCount = 0;
   private readonly endpointUrlsByTopic = new Map<string, string>();
+  private readonly tokensByEndpointUrl = new Map<
+    string,
+    {value: string; signedAtMs: number}
+  >();
   private activeRequestCount = 0;
 
   constructor(
@@ -65,6 +70,16 @@ export class FakePubSub {
     });
   }
 
+  /** Signing each request would make the fakes the bottleneck of a load test. */
+  private getPushToken(endpointUrl: string): string {
+    let token = this.tokensByEndpointUrl.get(endpointUrl);
+    if (!token || Date.now() - token.signedAtMs > TOKEN_REUSE_PERIOD_MS) {
+      token = {value: this.signPushToken(endpointUrl), signedAtMs: Date.now()};
+      this.tokensByEndpointUrl.set(endpointUrl, token);
+    }
+    return token.value;
+  }
+
   private async deliverEnvelope(
     topicName: string,
     envelope: object,
@@ -94,7 +109,7 @@ export class FakePubSub {
       const response = await fetch(endpointUrl, {
         method: 'POST',
         headers: {
-          authorization: `Bearer ${this.signPushToken(endpointUrl)}`,
+          authorization: `Bearer ${this.getPushToken(endpointUrl)}`,
           'content-type': 'application/json',
         },
         body: JSON.stringify(envelope),
