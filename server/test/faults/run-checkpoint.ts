@@ -14,26 +14,52 @@ export interface AccountFinding extends Finding {
 /** Real time. pg-boss needs up to 15 s to take a job back from a killed worker. */
 const RECOVERY_TIMEOUT_MS = 45 * SECOND_MS;
 const TICK_INTERVAL_MS = SECOND_MS;
-/** Lets polls and the retries of unconfirmed writes become due. */
-const CLOCK_ADVANCE_PER_TICK_MS = 30 * SECOND_MS;
+/** Makes a poll due, and ends the lifetime of unconfirmed writes. */
+const CLOCK_ADVANCE_PER_TICK_MS = 61 * SECOND_MS;
+
+/** A whole sync must run after `timeMs`, so that no work of this round is left for the next. */
+function judgeRecovery(evidence: Evidence, timeMs: number): Finding[] {
+  const {historyReads, mailbox, user} = evidence;
+  const hasSynced = historyReads.findNextReadTime(
+    evidence.getSyncEndTime(timeMs),
+  );
+  return hasSynced || user.isDeleted
+    ? []
+    : [{kind: 'stalledSync', target: mailbox.emailAddress}];
+}
+
+async function runTick(state: SimulationState): Promise<void> {
+  await setTimeout(TICK_INTERVAL_MS / 2);
+  await state.advanceClock(CLOCK_ADVANCE_PER_TICK_MS);
+  await setTimeout(TICK_INTERVAL_MS / 2);
+}
 
 /** Stops the faults, gives the server a bounded time to catch up, and returns the judge's findings. */
 export async function runCheckpoint(
   state: SimulationState,
 ): Promise<AccountFinding[]> {
-  state.users.forEach(user => user.mailbox.faults.clear());
   const deadline = performance.now() + RECOVERY_TIMEOUT_MS;
+  state.users.forEach(user => user.mailbox.faults.clear());
+  state.cluster.fakes.expo.clearFaults();
+  // Calls that a fault has left unanswered time out during these ticks.
+  await runTick(state);
+  await runTick(state);
+  const recoveryTimeMs = state.nowMs;
+
   const remainingUsers = new Set(state.users);
   const accountFindings: AccountFinding[] = [];
   while (remainingUsers.size > 0) {
-    await state.advanceClock(CLOCK_ADVANCE_PER_TICK_MS);
-    await setTimeout(TICK_INTERVAL_MS);
+    await runTick(state);
+    await Promise.all(
+      [...remainingUsers].map(user => user.runSession(() => openApp(user))),
+    );
     for (const user of remainingUsers) {
       const evidence = state.collectEvidence(user);
-      const findings = judgeAccount(evidence);
-      if (findings.some(isOverdueWork) && performance.now() < deadline) {
-        await user.runSession(() => openApp(user));
-      } else {
+      const findings = [
+        ...judgeRecovery(evidence, recoveryTimeMs),
+        ...judgeAccount(evidence),
+      ];
+      if (!findings.some(isOverdueWork) || performance.now() > deadline) {
         accountFindings.push(
           ...findings.map(finding => ({...finding, evidence})),
         );

@@ -66,6 +66,10 @@ export class FakeExpo {
     this.faults.add({...fault, count: fault.count ?? 1});
   }
 
+  clearFaults(): void {
+    this.faults.clear();
+  }
+
   consumeFault(
     stage: ExpoFault['stage'],
     pushTokens: string[],

@@ -9,6 +9,7 @@ export const VIOLATION_DESCRIPTIONS = {
   duplicateSend: 'Duplicate sends',
   missingSend: 'Confirmed sends that are not in SENT',
   incompleteDeletion: 'Deleted accounts with a label or grant left',
+  stalledSync: 'Accounts whose sync did not recover',
 };
 
 /** Outcomes that no server could avoid with what Gmail tells it. */
@@ -34,6 +35,7 @@ const OVERDUE_WORK_KINDS: Finding['kind'][] = [
   'missingNowPush',
   'missingAnnouncement',
   'incompleteDeletion',
+  'stalledSync',
 ];
 
 export function isViolation({kind}: Finding): boolean {

@@ -37,6 +37,15 @@ describe('judgeNowPushes', () => {
     expect(fixture.listFindingKinds()).toEqual(['racedSuspension']);
   });
 
+  it('reports a message that was labelled despite a stop of sorting', () => {
+    fixture.user.suspensions.push(fixture.createInterval());
+    fixture.writeLabels({
+      add: [fixture.mailbox.labels.create('Triage/Now').id],
+    });
+
+    expect(fixture.listFindingKinds()).toEqual(['missingNowPush']);
+  });
+
   it('reports a message whose sync ended before sorting stopped', () => {
     fixture.readHistory();
     fixture.user.suspensions.push(fixture.createInterval());

@@ -22,6 +22,12 @@ function judgeUnpushedMessage(
   evidence: Evidence,
   message: MessageRecord,
 ): Finding[] {
+  const isLabelled = evidence.mailbox.labelChanges.some(
+    change => change.messageId === message.id && change.actor === 'client',
+  );
+  if (isLabelled && !evidence.user.isDeleted) {
+    return [{kind: 'missingNowPush', target: message.id}];
+  }
   const isSuspendedBy = (timeMs: number) =>
     findOverlap(evidence.user.suspensions, message.receivedMs, timeMs);
   if (isSuspendedBy(message.receivedMs)) {
