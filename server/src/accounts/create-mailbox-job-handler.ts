@@ -2,7 +2,7 @@ import type {DataSource} from 'typeorm';
 
 import {isGmailError} from '../gmail/gmail-error.js';
 import type {JobQueue} from '../jobs/job-queue.service.js';
-import type {JobHandler, JobPayload} from '../jobs/queue.js';
+import type {JobHandler} from '../jobs/queue.js';
 import {enqueueSync} from '../sync/sync.queue.js';
 import {Account} from './account.entity.js';
 import {CONNECTED_ACCOUNT} from './connected-account.js';
@@ -15,7 +15,7 @@ export function createMailboxJobHandler(
   dataSource: DataSource,
   jobQueue: JobQueue,
   runJob: (account: Account) => Promise<void>,
-): JobHandler<JobPayload> {
+): JobHandler {
   return async ({accountId}) => {
     const account = await dataSource.manager.findOneBy(Account, {
       id: accountId,

@@ -18,7 +18,6 @@ import {ImportedFactsService} from './imported-facts.service.js';
 
 const IMPORT_QUEUE: Queue = {
   name: 'import-mailbox',
-  isCoalesced: true,
   maxConcurrency: 10,
 };
 /** A step that has not succeeded by then is enqueued again. */

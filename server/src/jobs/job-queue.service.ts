@@ -3,18 +3,23 @@ import {
   Injectable,
   Logger,
   type OnApplicationBootstrap,
+  type OnApplicationShutdown,
   type OnModuleInit,
 } from '@nestjs/common';
 import {type Db, PgBoss} from 'pg-boss';
 import type {EntityManager} from 'typeorm';
 
 import {Config} from '../config/config.js';
+import {HEARTBEAT_TIMEOUT_SECONDS, QueueWorker} from './queue-worker.js';
 import type {JobHandler, JobPayload, Queue} from './queue.js';
+
+/** The payload names the queue that has a new job. */
+const NOTIFICATION_CHANNEL = 'job_enqueued';
 
 /** Ten retries, doubling from 1 s to a cap of 60 s, span about five minutes. */
 const QUEUE_OPTIONS = {
-  notify: true,
-  heartbeatSeconds: 10,
+  policy: 'stately',
+  heartbeatSeconds: HEARTBEAT_TIMEOUT_SECONDS,
   retryLimit: 10,
   retryDelay: 1,
   retryBackoff: true,
@@ -41,17 +46,21 @@ function adaptTransaction(manager: EntityManager | undefined): Db | undefined {
 
 @Injectable()
 export class JobQueue
-  implements OnModuleInit, OnApplicationBootstrap, BeforeApplicationShutdown
+  implements
+    OnModuleInit,
+    OnApplicationBootstrap,
+    BeforeApplicationShutdown,
+    OnApplicationShutdown
 {
   private readonly logger = new Logger(JobQueue.name);
   private readonly boss: PgBoss;
-  private readonly workerStarters: (() => Promise<unknown>)[] = [];
+  private readonly workersByQueueName = new Map<string, QueueWorker>();
+  private listener?: {close(): Promise<void>};
 
   constructor(private readonly config: Config) {
     this.boss = new PgBoss({
       connectionString: config.databaseUrl,
       max: config.databasePoolSize,
-      useListenNotify: true,
       schedule: false,
       superviseIntervalSeconds: 5,
       monitorIntervalSeconds: 5,
@@ -68,38 +77,50 @@ export class JobQueue
 
   /** Workers start only once every queue exists, because a job may enqueue to any of them. */
   async onApplicationBootstrap(): Promise<void> {
-    if (this.config.processRole !== 'api') {
-      await Promise.all(this.workerStarters.map(startWorker => startWorker()));
+    if (this.config.processRole === 'api') {
+      return;
     }
+    const workers = this.workersByQueueName;
+    this.listener = await this.boss.getDb().listen?.(
+      NOTIFICATION_CHANNEL,
+      queueName => workers.get(queueName)?.requestFetch(),
+      () => workers.forEach(worker => worker.requestFetch()),
+    );
+    workers.forEach(worker => worker.start());
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.boss.stop({graceful: true});
+    await Promise.all(
+      this.workersByQueueName.values().map(worker => worker.stop()),
+    );
+  }
+
+  /** Runs after the HTTP server has closed, because a request in flight may still enqueue. */
+  async onApplicationShutdown(): Promise<void> {
+    await this.listener?.close();
+    await this.boss.stop();
   }
 
   /** Creates the queue and names its handler. Call it from `onModuleInit`. */
-  async registerWorker<Payload extends JobPayload>(
-    queue: Queue<Payload>,
-    handler: JobHandler<Payload>,
-  ): Promise<void> {
-    await this.boss.createQueue(queue.name, {
-      ...QUEUE_OPTIONS,
-      policy: queue.isCoalesced ? 'stately' : 'standard',
-    });
-    this.workerStarters.push(() => this.startWorker(queue, handler));
+  async registerWorker(queue: Queue, handler: JobHandler): Promise<void> {
+    await this.boss.createQueue(queue.name, QUEUE_OPTIONS);
+    const concurrency = Math.min(
+      queue.maxConcurrency ?? Infinity,
+      this.config.jobConcurrency,
+    );
+    this.workersByQueueName.set(
+      queue.name,
+      new QueueWorker(this.boss, queue.name, concurrency, handler),
+    );
   }
 
   /** Guarantees a run that starts after the caller's transaction commits. */
-  async enqueue<Payload extends JobPayload>(
-    queue: Queue<Payload>,
-    payload: Payload,
+  async enqueue(
+    queue: Queue,
+    payload: JobPayload,
     {manager, priority = 0}: EnqueueOptions = {},
   ): Promise<void> {
     const options = {db: adaptTransaction(manager), priority};
-    if (!queue.isCoalesced) {
-      await this.boss.send(queue.name, payload, options);
-      return;
-    }
     // `upsert` locks the waiting job until the commit. It returns no job when a
     // worker took that job first, and that run would not see this transaction.
     let jobIds: string[] = [];
@@ -109,6 +130,7 @@ export class JobQueue
         singletonKey: payload.accountId,
       }));
     }
+    await this.notifyWorkers(queue.name, options.db);
   }
 
   /** Adds a job for each account that has none waiting; a waiting job keeps its priority. */
@@ -125,7 +147,9 @@ export class JobQueue
       singletonKey: accountId,
       priority,
     }));
-    await this.boss.insert(queue.name, jobs, {db: adaptTransaction(manager)});
+    const db = adaptTransaction(manager);
+    await this.boss.insert(queue.name, jobs, {db});
+    await this.notifyWorkers(queue.name, db);
   }
 
   async deleteAccountJobs(
@@ -145,30 +169,14 @@ export class JobQueue
     }
   }
 
-  private startWorker<Payload extends JobPayload>(
-    queue: Queue<Payload>,
-    handler: JobHandler<Payload>,
-  ): Promise<string> {
-    const options = {
-      localConcurrency: Math.min(
-        queue.maxConcurrency ?? Infinity,
-        this.config.jobConcurrency,
-      ),
-      pollingIntervalSeconds: 1,
-      notifyPollingIntervalSeconds: 1,
-      burstWhenBatchFull: true,
-    };
-    return this.boss.work<Payload>(queue.name, options, async jobs => {
-      for (const {data} of jobs) {
-        await handler(data).catch((error: unknown) => {
-          this.logger.warn(
-            {err: error, queueName: queue.name, accountId: data.accountId},
-            'Job failed',
-          );
-          // pg-boss stores the thrown error, whose properties can hold mail text.
-          throw new Error(`Job in queue ${queue.name} failed`);
-        });
-      }
-    });
+  /** In a transaction, PostgreSQL delivers the notification at the commit. */
+  private async notifyWorkers(
+    queueName: string,
+    db = this.boss.getDb(),
+  ): Promise<void> {
+    await db.executeSql('SELECT pg_notify($1, $2)', [
+      NOTIFICATION_CHANNEL,
+      queueName,
+    ]);
   }
 }

@@ -3,16 +3,11 @@ export interface JobPayload {
   accountId: string;
 }
 
-export interface Queue<Payload extends JobPayload = JobPayload> {
+/** A queue runs one job per account at a time, and merges that account's waiting jobs. */
+export interface Queue {
   name: string;
-  /** Runs one job per account at a time, and merges that account's waiting jobs. */
-  isCoalesced: boolean;
   /** Jobs that one process runs at once. Defaults to, and is capped by, JOB_CONCURRENCY. */
   maxConcurrency?: number;
-  /** Carries the payload type only; never set. */
-  payloadType?: Payload;
 }
 
-export type JobHandler<Payload extends JobPayload> = (
-  payload: Payload,
-) => Promise<void>;
+export type JobHandler = (payload: JobPayload) => Promise<void>;

@@ -2,7 +2,6 @@ import type {Queue} from '../jobs/queue.js';
 
 export const PUSH_QUEUE: Queue = {
   name: 'send-pushes',
-  isCoalesced: true,
   maxConcurrency: 25,
 };
 
@@ -11,6 +10,5 @@ export const PUSH_PRIORITY = {default: 0, message: 1};
 
 export const RECEIPT_QUEUE: Queue = {
   name: 'check-push-receipts',
-  isCoalesced: true,
   maxConcurrency: 1,
 };

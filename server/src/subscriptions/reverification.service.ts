@@ -13,7 +13,6 @@ import {SubscriptionsService} from './subscriptions.service.js';
 
 const VERIFICATION_QUEUE: Queue = {
   name: 'verify-subscription',
-  isCoalesced: true,
   maxConcurrency: 2,
 };
 const CHECK_INTERVAL_MS = 5 * SECOND_MS;

@@ -12,7 +12,6 @@ import {SuggestionRefreshService} from './suggestion-refresh.service.js';
 
 const SUGGESTIONS_QUEUE: Queue = {
   name: 'refresh-suggestions',
-  isCoalesced: true,
   maxConcurrency: 2,
 };
 

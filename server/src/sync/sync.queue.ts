@@ -3,7 +3,7 @@ import type {EntityManager} from 'typeorm';
 import type {JobQueue} from '../jobs/job-queue.service.js';
 import type {Queue} from '../jobs/queue.js';
 
-export const SYNC_QUEUE: Queue = {name: 'sync-mailbox', isCoalesced: true};
+export const SYNC_QUEUE: Queue = {name: 'sync-mailbox'};
 
 /** Keeps a mass release or the poll from delaying Now pushes. */
 export const SYNC_PRIORITY = {poll: 0, release: 1, immediate: 2};

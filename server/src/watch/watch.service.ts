@@ -21,7 +21,6 @@ import {enqueueSync} from '../sync/sync.queue.js';
 
 const RENEWAL_QUEUE: Queue = {
   name: 'renew-watch',
-  isCoalesced: true,
   maxConcurrency: 5,
 };
 const RENEWAL_INTERVAL_MS = DAY_MS;

@@ -1,0 +1,113 @@
+import {Logger} from '@nestjs/common';
+import {withTimeout} from 'es-toolkit';
+import type {Job, PgBoss} from 'pg-boss';
+
+import {SECOND_MS} from '../common/durations.js';
+import type {JobHandler, JobPayload} from './queue.js';
+
+/** pg-boss retries an active job that has had no heartbeat for this long. */
+export const HEARTBEAT_TIMEOUT_SECONDS = 10;
+const HEARTBEAT_INTERVAL_MS = (HEARTBEAT_TIMEOUT_SECONDS * SECOND_MS) / 4;
+/** Finds the retries that are due and the jobs whose notification was lost. */
+const POLL_INTERVAL_MS = SECOND_MS / 2;
+const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
+
+/**
+ * Runs one queue's jobs, and fills all free slots with a single query.
+ * `boss.work` queries once per slot on every notification.
+ */
+export class QueueWorker {
+  private readonly logger = new Logger(QueueWorker.name);
+  private readonly runsByJob = new Map<Job<JobPayload>, Promise<void>>();
+  private fetchRequest = Promise.withResolvers<void>();
+  private fetchLoop?: Promise<void>;
+  private timers: NodeJS.Timeout[] = [];
+  private isStopping = false;
+
+  constructor(
+    private readonly boss: PgBoss,
+    private readonly queueName: string,
+    private readonly concurrency: number,
+    private readonly handler: JobHandler,
+  ) {}
+
+  start(): void {
+    this.fetchLoop = this.runFetchLoop();
+    this.timers = [
+      setInterval(() => this.requestFetch(), POLL_INTERVAL_MS),
+      setInterval(() => this.sendHeartbeats(), HEARTBEAT_INTERVAL_MS),
+    ];
+  }
+
+  /** Lets the active jobs finish. One that outlasts the timeout is retried once its heartbeat is missed. */
+  async stop(): Promise<void> {
+    this.isStopping = true;
+    this.requestFetch();
+    await withTimeout(async () => {
+      await this.fetchLoop;
+      await Promise.all(this.runsByJob.values());
+    }, SHUTDOWN_TIMEOUT_MS).catch(this.logQueueError);
+    this.timers.forEach(timer => clearInterval(timer));
+  }
+
+  /** Requests that arrive during a fetch share the next one. */
+  requestFetch(): void {
+    this.fetchRequest.resolve();
+  }
+
+  private async runFetchLoop(): Promise<void> {
+    while (!this.isStopping) {
+      this.fetchRequest = Promise.withResolvers();
+      await this.fillFreeSlots().catch(this.logQueueError);
+      await this.fetchRequest.promise;
+    }
+  }
+
+  private async fillFreeSlots(): Promise<void> {
+    const batchSize = this.concurrency - this.runsByJob.size;
+    if (batchSize === 0) {
+      return;
+    }
+    const jobs = await this.boss.fetch<JobPayload>(this.queueName, {batchSize});
+    for (const job of jobs) {
+      const run = this.runJob(job)
+        .catch(this.logQueueError)
+        .finally(() => {
+          this.runsByJob.delete(job);
+          // Also starts the job of the same account that waited for this one.
+          this.requestFetch();
+        });
+      this.runsByJob.set(job, run);
+    }
+  }
+
+  private async runJob(job: Job<JobPayload>): Promise<void> {
+    const {queueName} = this;
+    try {
+      await this.handler(job.data);
+      await this.boss.deleteJob(queueName, job);
+    } catch (error) {
+      this.logger.warn(
+        {err: error, queueName, accountId: job.data.accountId},
+        'Job failed',
+      );
+      // The error is not stored with the job, because its properties can hold mail text.
+      await this.boss.fail(queueName, job);
+    }
+  }
+
+  private sendHeartbeats(): void {
+    if (this.runsByJob.size > 0) {
+      this.boss
+        .touch(this.queueName, [...this.runsByJob.keys()])
+        .catch(this.logQueueError);
+    }
+  }
+
+  private readonly logQueueError = (error: unknown): void => {
+    this.logger.error(
+      {err: error, queueName: this.queueName},
+      'Job queue error',
+    );
+  };
+}
