@@ -9,15 +9,16 @@ import WebHtmlView from './WebHtmlView';
 import {WebPush} from './WebPush';
 import WebTimePicker from './WebTimePicker';
 import {createSandboxBilling} from './createSandboxBilling';
+import {createWebFileStorage} from './createWebFileStorage';
 import {createWebAuthSession} from './webAuthSession';
-import {webBodyStorage} from './webBodyStorage';
 import {webFileSharing} from './webFileSharing';
 import {webSecureStorage} from './webSecureStorage';
 
 /** Replaces the native services that do not work in a browser. */
 const createWebServices = (): Partial<DeviceServices> => ({
   authSession: createWebAuthSession(),
-  bodyStorage: webBodyStorage,
+  bodyStorage: createWebFileStorage('stillpost.bodies'),
+  draftStorage: createWebFileStorage('stillpost.drafts'),
   fileSharing: webFileSharing,
   push: new WebPush(devConfig.fakesUrl),
   secureStorage: webSecureStorage,

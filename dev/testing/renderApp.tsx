@@ -21,6 +21,8 @@ type RenderAppOptions = {
   signedIn?: boolean;
 };
 
+export const PERSISTED_STATE_KEY = 'persist:stillpost';
+
 // Long enough for in-memory requests and for redux-persist's write interval.
 const FLUSH_DURATION_MS = 100;
 
@@ -32,6 +34,9 @@ let launchCount = 0;
 /** Advances Jest's fake timers and renders the resulting updates. */
 export const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const readPersistedState = async () =>
+  (await AsyncStorage.getItem(PERSISTED_STATE_KEY)) ?? '';
 
 const launchApp = async (
   services: TestServices,

@@ -10,7 +10,6 @@ import type {RootState} from './store';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
-  'drafts',
   'mailCache',
   'openedMessages',
   'pendingActions',

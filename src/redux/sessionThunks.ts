@@ -38,8 +38,7 @@ export const connectGmail =
     ).unwrap();
 
     // An expired session leaves its data behind, which another account must not inherit.
-    const previousAccount = selectAccount(getState());
-    if (previousAccount && previousAccount.id !== accountId) {
+    if (selectAccount(getState())?.id !== accountId) {
       dispatch(signedOut());
     }
 

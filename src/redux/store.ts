@@ -13,6 +13,7 @@ import {baseApi} from 'src/apis/baseApi';
 import type {AppConfig} from 'src/appConfig';
 import type {DeviceServices} from 'src/services/deviceServices';
 
+import {restoreDrafts} from './drafts/draftPersistence';
 import {addListeners} from './listeners';
 import {persistConfig} from './persistence';
 import {createPushHandlers} from './push/createPushHandlers';
@@ -39,7 +40,7 @@ export type AppStartListening = TypedStartListening<
 >;
 export type AppStore = ReturnType<typeof createAppStore>;
 
-/** Creates the store, then restores the persisted state and the session. */
+/** Creates the store, then restores the persisted state, the drafts and the session. */
 export const createAppStore = (dependencies: AppDependencies) => {
   const listenerMiddleware = createListenerMiddleware<
     RootState,
@@ -66,7 +67,11 @@ export const createAppStore = (dependencies: AppDependencies) => {
         .concat(baseApi.middleware),
   });
 
-  persistStore(store, null, () => void store.dispatch(restoreSession()));
+  const completeRestoration = async () => {
+    await store.dispatch(restoreDrafts());
+    await store.dispatch(restoreSession());
+  };
+  persistStore(store, null, () => void completeRestoration());
   dependencies.services.push.registerHandlers(createPushHandlers(store));
   return store;
 };

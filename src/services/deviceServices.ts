@@ -2,9 +2,9 @@ import type {ComponentType} from 'react';
 
 import type {AuthSessionService} from './authSession';
 import type {BillingService} from './billing';
-import type {BodyStorageService} from './bodyStorage';
 import type {BrowserService} from './browser';
 import type {FileSharingService} from './fileSharing';
+import type {FileStorageService} from './fileStorage';
 import type {HtmlViewProps} from './htmlView';
 import type {LocaleService} from './locale';
 import type {PushService} from './push';
@@ -15,8 +15,9 @@ import type {TimePickerProps} from './timePicker';
 export type DeviceServices = {
   authSession: AuthSessionService;
   billing: BillingService;
-  bodyStorage: BodyStorageService;
+  bodyStorage: FileStorageService;
   browser: BrowserService;
+  draftStorage: FileStorageService;
   fileSharing: FileSharingService;
   locale: LocaleService;
   push: PushService;

@@ -6,7 +6,7 @@ import {selectIsAppActive} from 'src/redux/connectionSlice';
 import {draftSaved} from 'src/redux/drafts/draftsSlice';
 import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
 
-/** Each save rewrites the persisted state, which is too slow for every keystroke. */
+/** Each save rewrites the draft's file, which is too slow for every keystroke. */
 const SAVE_DELAY_MS = 250;
 
 /** Returns a debounced save, which is flushed when the screen closes or the app leaves the foreground. */
@@ -16,7 +16,8 @@ export const useDraftAutosave = () => {
   const scheduleSave = useMemo(
     () =>
       debounce(
-        (content: DraftContent) => dispatch(draftSaved(content)),
+        (content: DraftContent) =>
+          dispatch(draftSaved({...content, savedAt: Date.now()})),
         SAVE_DELAY_MS,
       ),
     [dispatch],

@@ -5,6 +5,7 @@ import {useEffect} from 'react';
 import {getErrorCode} from 'src/apis/apiErrors';
 import {useToast} from 'src/contexts/ToastProvider';
 import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
+import {draftWriteFailed} from 'src/redux/drafts/draftPersistence';
 import {refreshUnconfirmedSends} from 'src/redux/drafts/draftThunks';
 import {
   selectHasUnconfirmedDrafts,
@@ -18,7 +19,7 @@ const STATUS_POLL_INTERVAL_MS = 5000;
 
 const isSendSuccess = isAnyOf(sendSucceeded, sendConfirmed);
 
-/** Reports how each send ended, and polls the sends whose outcome is unknown. */
+/** Reports each send's outcome and each failed save, and polls the sends whose outcome is unknown. */
 export const useSendOutcomes = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -41,6 +42,10 @@ export const useSendOutcomes = () => {
         onPress: () => navigation.navigate('Compose', {draftId}),
       },
     }),
+  );
+
+  useActionListener(draftWriteFailed.match, () =>
+    showToast({message: 'Draft not saved. Free up some space on this phone.'}),
   );
 
   useEffect(() => {

@@ -1,14 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {SESSION_TOKEN} from 'dev/backend/routes/auth';
 import {pressButton} from 'dev/testing/interactions';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {
+  advanceTime,
+  readPersistedState,
+  renderApp,
+} from 'dev/testing/renderApp';
 
 import {queueMessageChange} from '../mail/queueThunks';
 import {signedOut} from '../sessionSlice';
-
-const readPersistedState = () => AsyncStorage.getItem('persist:stillpost');
 
 /** The session expires while one archive action is queued. */
 const renderExpiredSession = async () => {

@@ -45,10 +45,12 @@ export const addBodyListeners = (startListening: AppStartListening) => {
     effect: async (_action, api) => {
       api.cancelActiveListeners();
       await api.delay(PREFETCH_DELAY_MS);
+      const {bodyStorage} = api.extra.services;
       const messageIds = selectOfflineMessageIds(api.getState());
-      const storedIds = await api.pause(
-        api.extra.services.bodyStorage.retainItems(messageIds),
-      );
+      const storedIds = await api.pause(bodyStorage.listKeys());
+      for (const messageId of difference(storedIds, messageIds)) {
+        await api.pause(bodyStorage.deleteItem(messageId));
+      }
       if (!selectCanDownload(api.getState())) {
         return;
       }
@@ -64,7 +66,7 @@ export const addBodyListeners = (startListening: AppStartListening) => {
   startListening({
     actionCreator: signedOut,
     effect: async (_action, {extra: {services}}) => {
-      await services.bodyStorage.retainItems([]);
+      await services.bodyStorage.deleteAllItems();
       services.fileSharing.deleteDownloads();
     },
   });

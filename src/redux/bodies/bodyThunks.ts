@@ -6,11 +6,11 @@ import {
   type MessageDetail,
   generatedApi,
 } from 'src/apis/generatedApi';
+import {readJsonItem} from 'src/helpers/storage';
 import {messagesReceived, selectCacheRevision} from 'src/redux/mail/cacheSlice';
 import {selectMessage} from 'src/redux/mail/selectors';
 import {selectSessionToken} from 'src/redux/sessionSlice';
 import type {AppThunk} from 'src/redux/store';
-import type {BodyStorageService} from 'src/services/bodyStorage';
 
 const extractRow = (detail: MessageDetail): Message =>
   omit(detail, [
@@ -26,19 +26,6 @@ const extractRow = (detail: MessageDetail): Message =>
     'attachments',
     'webUrl',
   ]);
-
-/** An unreadable file, such as one from an interrupted write, counts as missing. */
-const readStoredBody = async (
-  storage: BodyStorageService,
-  messageId: string,
-): Promise<MessageDetail | undefined> => {
-  try {
-    const json = await storage.getItem(messageId);
-    return json ? (JSON.parse(json) as MessageDetail) : undefined;
-  } catch {
-    return undefined;
-  }
-};
 
 export const downloadBody =
   (id: string): AppThunk<Promise<MessageDetail>> =>
@@ -65,7 +52,10 @@ export const downloadBody =
 export const loadBody =
   (id: string): AppThunk<Promise<MessageDetail>> =>
   async (dispatch, getState, {services}) => {
-    const storedDetail = await readStoredBody(services.bodyStorage, id);
+    const storedDetail = await readJsonItem<MessageDetail>(
+      services.bodyStorage,
+      id,
+    );
     if (storedDetail && selectMessage(getState(), id)) {
       return storedDetail;
     }

@@ -1,7 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
 import {isMissingMessageCode, readingApi} from 'src/apis/readingApi';
-import {buildSendRequest} from 'src/helpers/drafts';
 import {actionCancelled} from 'src/redux/mail/queueSlice';
 import {queueSend} from 'src/redux/mail/queueThunks';
 import type {AppThunk} from 'src/redux/store';
@@ -9,6 +8,7 @@ import type {AppThunk} from 'src/redux/store';
 import {
   type Draft,
   draftDiscarded,
+  draftSaved,
   draftStatusChanged,
   selectDraft,
   selectDrafts,
@@ -27,13 +27,11 @@ export const sendDraft =
       draft.status === 'unconfirmed' ||
       draft.errorCode === 'idempotency_key_reused';
     const idempotencyKey = isSecondCopy ? createUuid() : draft.idempotencyKey;
-    const request = buildSendRequest(
-      isMissingMessageCode(draft.errorCode)
-        ? {...draft, original: null}
-        : draft,
-    );
+    if (isMissingMessageCode(draft.errorCode)) {
+      dispatch(draftSaved({...draft, original: null}));
+    }
     dispatch(draftStatusChanged({draftId, status: 'queued', idempotencyKey}));
-    dispatch(queueSend({id: idempotencyKey, draftId, request}));
+    dispatch(queueSend(draftId, idempotencyKey));
   };
 
 export const cancelSend =

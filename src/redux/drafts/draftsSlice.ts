@@ -11,7 +11,12 @@ import {sendFailed, sendSucceeded} from 'src/redux/mail/queueSlice';
 /** `unconfirmed`: Gmail may have sent the message, so it is never retried automatically. */
 export type DraftStatus = 'editing' | 'queued' | 'failed' | 'unconfirmed';
 
-export type Draft = DraftContent & {
+type SavedContent = DraftContent & {
+  /** Epoch milliseconds. */
+  savedAt: number;
+};
+
+export type Draft = SavedContent & {
   status: DraftStatus;
   /** Changes only when the user chooses to send a second copy. */
   idempotencyKey: string;
@@ -36,7 +41,8 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftSaved: (drafts, {payload: content}: PayloadAction<DraftContent>) => {
+    draftsRestored: (_drafts, {payload}: PayloadAction<Draft[]>) => payload,
+    draftSaved: (drafts, {payload: content}: PayloadAction<SavedContent>) => {
       const otherDrafts = drafts.filter(draft => draft.id !== content.id);
       const draft: Draft = {
         status: 'editing',
@@ -92,8 +98,13 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const {draftSaved, draftStatusChanged, draftDiscarded, sendConfirmed} =
-  draftsSlice.actions;
+export const {
+  draftsRestored,
+  draftSaved,
+  draftStatusChanged,
+  draftDiscarded,
+  sendConfirmed,
+} = draftsSlice.actions;
 
 export const {selectDrafts, selectDraft, selectHasUnconfirmedDrafts} =
   draftsSlice.selectors;

@@ -3,7 +3,6 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {
   Message,
   ScheduledIntray,
-  SendRequest,
   UpdateMessagesRequest,
 } from 'src/apis/generatedApi';
 import {listIds} from 'src/helpers/messages';
@@ -31,7 +30,8 @@ export type ReleaseCommand = {
 
 export type SendCommand = {
   kind: 'send';
-  payload: {draftId: string; request: SendRequest};
+  /** The draft holds the text, and is read-only while it is queued. */
+  payload: {draftId: string};
 };
 
 export type Command = UpdateCommand | ReleaseCommand | SendCommand;

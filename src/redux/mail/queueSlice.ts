@@ -1,13 +1,11 @@
 import {type PayloadAction, createAction, createSlice} from '@reduxjs/toolkit';
 
-import type {Message, SendMessageApiResponse} from 'src/apis/generatedApi';
+import type {Message} from 'src/apis/generatedApi';
 
 import type {PendingAction} from './pendingAction';
 
 /** An action, and the state in which it leaves the messages that it affects. */
 type ActionEffect = {action: PendingAction; messages: Message[]};
-
-type SendReference = {actionId: string; draftId: string};
 
 const initialState: PendingAction[] = [];
 
@@ -53,11 +51,11 @@ export const {
 /** Ends the current backoff. */
 export const retryRequested = createAction('pendingActions/retryRequested');
 
-export const sendSucceeded = createAction<
-  SendReference & {response: SendMessageApiResponse}
->('pendingActions/sendSucceeded');
+export const sendSucceeded = createAction<{draftId: string}>(
+  'pendingActions/sendSucceeded',
+);
 
-export const sendFailed = createAction<SendReference & {error: unknown}>(
+export const sendFailed = createAction<{draftId: string; error: unknown}>(
   'pendingActions/sendFailed',
 );
 

@@ -10,12 +10,7 @@ import {
   createUpdateCommands,
 } from './commands';
 import {type CountChanges, computeCountChanges} from './countChanges';
-import {
-  type Command,
-  type SendCommand,
-  findMessages,
-  predictMessages,
-} from './pendingAction';
+import {type Command, findMessages, predictMessages} from './pendingAction';
 import {
   actionQueued,
   retryRequested,
@@ -108,13 +103,15 @@ export const queueRelease =
     );
   };
 
-/** If an action with this `id` is already queued, it is retried instead. */
+/** If a send with this `idempotencyKey` is already queued, it is retried instead. */
 export const queueSend =
-  ({id, ...payload}: SendCommand['payload'] & {id: string}): AppThunk =>
+  (draftId: string, idempotencyKey: string): AppThunk =>
   (dispatch, getState) => {
-    if (selectIsActionPending(getState(), id)) {
+    if (selectIsActionPending(getState(), idempotencyKey)) {
       dispatch(retryRequested());
     } else {
-      dispatch(queueCommand({kind: 'send', payload}, {id}));
+      dispatch(
+        queueCommand({kind: 'send', payload: {draftId}}, {id: idempotencyKey}),
+      );
     }
   };

@@ -1,10 +1,13 @@
 import {getErrorCode, getErrorStatus} from 'src/apis/apiErrors';
 import {type Message, generatedApi} from 'src/apis/generatedApi';
+import {buildSendRequest} from 'src/helpers/drafts';
+import {selectDraft} from 'src/redux/drafts/draftsSlice';
 import type {AppThunk} from 'src/redux/store';
 
 import {selectConfirmedMessages} from './cacheSlice';
 import {
   type PendingAction,
+  type SendCommand,
   type UpdateCommand,
   predictMessages,
 } from './pendingAction';
@@ -67,28 +70,33 @@ const requestUpdate =
     return items;
   };
 
+const requestSend =
+  (
+    {draftId}: SendCommand['payload'],
+    idempotencyKey: string,
+  ): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), draftId);
+    // Drafts and the queue are stored separately. If they disagree after a crash, the draft decides.
+    if (draft?.status !== 'queued' || draft.idempotencyKey !== idempotencyKey) {
+      return;
+    }
+    const args = {
+      sendRequest: buildSendRequest(draft),
+      'Idempotency-Key': idempotencyKey,
+    };
+    await dispatch(endpoints.sendMessage.initiate(args, UNTRACKED)).unwrap();
+    dispatch(sendSucceeded({draftId}));
+  };
+
 /** Resolves to the new state of the messages that `action` affects. */
 const requestAction =
   (action: PendingAction): AppThunk<Promise<Message[]>> =>
   async (dispatch, getState) => {
     switch (action.kind) {
-      case 'send': {
-        const args = {
-          sendRequest: action.payload.request,
-          'Idempotency-Key': action.id,
-        };
-        const response = await dispatch(
-          endpoints.sendMessage.initiate(args, UNTRACKED),
-        ).unwrap();
-        dispatch(
-          sendSucceeded({
-            actionId: action.id,
-            draftId: action.payload.draftId,
-            response,
-          }),
-        );
+      case 'send':
+        await dispatch(requestSend(action.payload, action.id));
         return [];
-      }
       case 'release': {
         const args = {
           intray: action.payload.intray,
@@ -117,13 +125,7 @@ const recordRejection =
       return;
     }
     if (action.kind === 'send') {
-      dispatch(
-        sendFailed({
-          actionId: action.id,
-          draftId: action.payload.draftId,
-          error,
-        }),
-      );
+      dispatch(sendFailed({draftId: action.payload.draftId, error}));
     }
     dispatch(actionDropped(action));
   };

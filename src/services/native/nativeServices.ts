@@ -1,9 +1,9 @@
 import type {DeviceServices} from '../deviceServices';
 import NativeHtmlView from './NativeHtmlView';
 import NativeTimePicker from './NativeTimePicker';
+import {createNativeFileStorage} from './createNativeFileStorage';
 import {nativeAuthSession} from './nativeAuthSession';
 import {nativeBilling} from './nativeBilling';
-import {nativeBodyStorage} from './nativeBodyStorage';
 import {nativeBrowser} from './nativeBrowser';
 import {nativeFileSharing} from './nativeFileSharing';
 import {nativeLocale} from './nativeLocale';
@@ -13,8 +13,9 @@ import {nativeSecureStorage} from './nativeSecureStorage';
 export const nativeServices: DeviceServices = {
   authSession: nativeAuthSession,
   billing: nativeBilling,
-  bodyStorage: nativeBodyStorage,
+  bodyStorage: createNativeFileStorage('cache', 'message-bodies'),
   browser: nativeBrowser,
+  draftStorage: createNativeFileStorage('document', 'drafts'),
   fileSharing: nativeFileSharing,
   locale: nativeLocale,
   push: nativePush,

@@ -10,17 +10,16 @@ import {
 } from 'dev/testing/mail';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 import {REQUEST_TIMEOUT_MS} from 'src/apis/baseApi';
+import {createNewDraft} from 'src/helpers/drafts';
+import {sendDraft} from 'src/redux/drafts/draftThunks';
+import {draftSaved} from 'src/redux/drafts/draftsSlice';
+import type {AppStore} from 'src/redux/store';
 
 import {selectPendingActions} from '../queueSlice';
-import {queueSend} from '../queueThunks';
 
 const BANK_SUBJECT = 'Confirm a $640 card payment';
 const TOTAL_BACKOFF_MS = 15_000;
-const SEND = {
-  id: 'send-1',
-  draftId: 'draft-1',
-  request: {to: ['jo@team.test'], subject: 'Hello', body: 'Hello, Jo.'},
-};
+const DRAFT = {...createNewDraft('draft-1', 'mailto:jo@team.test'), savedAt: 0};
 
 const listUpdatedIds = (backend: Backend) =>
   backend.getRequests(UPDATE_ROUTE).map(request => request.params.id);
@@ -158,12 +157,18 @@ describe('attempts', () => {
 });
 
 describe('sends', () => {
+  const queueDraft = (store: AppStore) =>
+    act(() => {
+      store.dispatch(draftSaved(DRAFT));
+      store.dispatch(sendDraft(DRAFT.id));
+    });
+
   it('queues one send for one id', async () => {
     const {getStore, setOnline} = await renderApp();
     await setOnline(false);
 
-    await act(() => getStore().dispatch(queueSend(SEND)));
-    await act(() => getStore().dispatch(queueSend(SEND)));
+    await queueDraft(getStore());
+    await queueDraft(getStore());
 
     expect(selectPendingActions(getStore().getState())).toHaveLength(1);
   });
@@ -173,7 +178,7 @@ describe('sends', () => {
     backend.routes['POST /send'] = () =>
       createErrorResponse(400, 'validation_failed');
 
-    await act(() => getStore().dispatch(queueSend(SEND)));
+    await queueDraft(getStore());
     await advanceTime(TOTAL_BACKOFF_MS);
 
     expect(backend.getRequests('POST /send')).toHaveLength(1);

@@ -1,10 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen} from '@testing-library/react-native';
 
 import {createMessages} from 'dev/backend/fixtures/messages';
 import {openTab} from 'dev/testing/interactions';
 import {renderMail, scrollToRow, swipeRow} from 'dev/testing/mail';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {
+  advanceTime,
+  readPersistedState,
+  renderApp,
+} from 'dev/testing/renderApp';
 import {listIds} from 'src/helpers/messages';
 import {INTRAYS} from 'src/theme';
 
@@ -59,7 +62,7 @@ it('stores under 300 KB of rows, however long their subjects', async () => {
   await renderMail(messages);
   await advanceTime(500);
 
-  const storedState = (await AsyncStorage.getItem('persist:stillpost')) ?? '';
+  const storedState = await readPersistedState();
 
   expect(storedState).toContain('weekly-message-1');
   expect(Buffer.byteLength(storedState)).toBeLessThan(300_000);

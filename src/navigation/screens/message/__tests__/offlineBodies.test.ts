@@ -1,10 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createMessages} from 'dev/backend/fixtures/messages';
 import {pressButton} from 'dev/testing/interactions';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {
+  advanceTime,
+  readPersistedState,
+  renderApp,
+} from 'dev/testing/renderApp';
 import {listIds} from 'src/helpers/messages';
 import {messageOpened} from 'src/redux/bodies/openedMessagesSlice';
 import {signedOut} from 'src/redux/sessionSlice';
@@ -56,7 +59,9 @@ it('stores only the newest 20 unread Now bodies', async () => {
 
   const {services} = await renderWithPrefetch(backend);
 
-  expect(services.bodyStorage.listIds()).toEqual(listIds(createMessages(20)));
+  expect(await services.bodyStorage.listKeys()).toEqual(
+    listIds(createMessages(20)),
+  );
 });
 
 it('stores only the last 20 opened bodies', async () => {
@@ -70,7 +75,7 @@ it('stores only the last 20 opened bodies', async () => {
   );
   await advanceTime(PREFETCH_DURATION_MS);
 
-  expect(new Set(services.bodyStorage.listIds())).toEqual(
+  expect(new Set(await services.bodyStorage.listKeys())).toEqual(
     new Set(messageIds.slice(2)),
   );
 });
@@ -79,9 +84,7 @@ it('keeps bodies out of the persisted state', async () => {
   await renderWithPrefetch();
   await pressButton(/Lease renewal/);
 
-  expect(await AsyncStorage.getItem('persist:stillpost')).not.toContain(
-    'The landlord agreed',
-  );
+  expect(await readPersistedState()).not.toContain('The landlord agreed');
 });
 
 it('deletes the bodies and the downloads at sign-out', async () => {
@@ -89,6 +92,6 @@ it('deletes the bodies and the downloads at sign-out', async () => {
 
   await act(() => void getStore().dispatch(signedOut()));
 
-  expect(services.bodyStorage.listIds()).toEqual([]);
+  expect(await services.bodyStorage.listKeys()).toEqual([]);
   expect(services.fileSharing.deleteDownloads).toHaveBeenCalled();
 });
