@@ -93,9 +93,14 @@ export class SubscriptionsService {
   ): Promise<'refreshed' | 'refused'> {
     try {
       const purchase = await this.fetchPurchase(reference);
-      const accountId = await this.findOwnerId(purchase);
-      if (accountId) {
-        await this.applyPurchase(accountId, purchase);
+      const buyerId = await this.findBuyerId(purchase);
+      if (buyerId) {
+        await this.applyPurchase(buyerId, purchase);
+      }
+      // Another account keeps the purchase if the buyer is deleted or has one that lasts longer.
+      const holderId = await this.findHolderId(purchase);
+      if (holderId && holderId !== buyerId) {
+        await this.applyPurchase(holderId, purchase);
       }
       return 'refreshed';
     } catch (error) {
@@ -122,17 +127,21 @@ export class SubscriptionsService {
     return {...purchase, lastVerifiedAt};
   }
 
-  /** The buyer, or else the account that restored the purchase after the buyer was deleted. */
-  private async findOwnerId(
-    purchase: StorePurchase,
-  ): Promise<string | undefined> {
-    const {store, purchaseId, replacedPurchaseId = purchaseId} = purchase;
-    const {manager} = this.dataSource;
-    const buyerId = z.uuid().safeParse(purchase.buyerAccountId).data;
-    if (buyerId && (await manager.existsBy(Account, {id: buyerId}))) {
-      return buyerId;
-    }
-    const subscription = await manager.findOneBy(Subscription, {
+  private async findBuyerId({
+    buyerAccountId,
+  }: StorePurchase): Promise<string | undefined> {
+    const id = z.uuid().safeParse(buyerAccountId).data;
+    return id && (await this.dataSource.manager.existsBy(Account, {id}))
+      ? id
+      : undefined;
+  }
+
+  private async findHolderId({
+    store,
+    purchaseId,
+    replacedPurchaseId = purchaseId,
+  }: StorePurchase): Promise<string | undefined> {
+    const subscription = await this.dataSource.manager.findOneBy(Subscription, {
       store,
       purchaseId: In([purchaseId, replacedPurchaseId]),
     });

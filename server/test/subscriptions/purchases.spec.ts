@@ -184,6 +184,20 @@ describe.each(storeSchema.options)('a purchase in store %s', storeName => {
     expect(await getSubscription(otherAccount)).toBeNull();
   });
 
+  it('ends for the account that restored it while its buyer has another', async () => {
+    await store.subscribeAccount(account);
+    const otherAccount = await server.createTestAccount({skipSetup: true});
+    const purchase = await store.subscribeAccount(otherAccount, {
+      accountId: account.id,
+    });
+
+    await store.fake.changeState(purchase, 'refunded');
+
+    expect(await getSubscription(otherAccount)).toMatchObject({
+      status: 'expired',
+    });
+  });
+
   it('can be restored after its account is deleted', async () => {
     const deletedAccount = await server.createTestAccount();
     const purchase = await store.subscribeAccount(deletedAccount);
