@@ -28,6 +28,12 @@ describe('sanitizeBody', () => {
     expect(sanitizeBody(html, []).html).toBe(expectedHtml);
   });
 
+  it('forms no end tag when it rewrites a style sheet', () => {
+    const html = '<style>p{color:<!important/style><form></form></style>';
+
+    expect(sanitizeBody(html, []).html).toBe(html);
+  });
+
   it('keeps style sheets and table layout', () => {
     const html =
       '<style>td > p{margin:0}</style><table width="600"><tr><td align="center" style="color:red">Hi</td></tr></table>';

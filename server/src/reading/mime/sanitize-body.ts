@@ -144,6 +144,7 @@ class BodySanitizer {
     };
   }
 
+  /** Runs after the sanitizer, so no replacement may complete a `</style>` tag. */
   private transformCss(css: string): string {
     this.hasRemoteImages ||= /background[^;{}]{0,200}url\(["'\s]*https:/i.test(
       css,
@@ -158,7 +159,7 @@ class BodySanitizer {
         .replace(/(?<=height: ?)[\d.]+[dsl]?vh\b/gi, 'auto')
         // The app chooses the colours for dark mode.
         .replace(/prefers-color-scheme\s*:\s*dark/gi, 'max-width:0')
-        .replace(/(?<!-)(color\s*:[^;!]{1,50})!\s*important/gi, '$1')
+        .replace(/(?<!-)(color\s*:[^;!<]{1,50})!\s*important/gi, '$1')
     );
   }
 }
