@@ -17,6 +17,14 @@ describe('containsSignInCode', () => {
       'Your Alder Cycles verification code',
       'Verify your address to get 10% off',
     ],
+    ['Your code is 481902', 'Enter it in order to continue.'],
+    ['Your code for Northline is 481902', ''],
+    ['Here’s your PIN 481902', ''],
+    ['Welcome to Board', 'Continue by entering the code below: 48190233'],
+    ['Use 481902 to confirm your email', ''],
+    ['OTP for your order is 481902', ''],
+    ['K7Q2ZD', 'Don’t share this code with anyone.'],
+    ['Your code is\u200b 481902', ''],
     ['Your magic link', ''],
     ['Sign in to Board', 'Click the button below to sign in.'],
     ['Reset your Northline password', ''],
@@ -49,6 +57,7 @@ describe('containsSignInCode', () => {
     ['Code review for pull request 4819', ''],
     ['Build failed with exit code 1337', ''],
     ['Order 481902 has shipped', ''],
+    ['Invitation: Planning', 'Meeting ID: 812 4410 Passcode: 481902 PIN: 4819'],
     ['', ''],
   ])('ignores %j %j', (subject, snippet) => {
     expect(containsSignInCode({subject, snippet})).toBe(false);

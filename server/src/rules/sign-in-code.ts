@@ -21,15 +21,17 @@ const VOCABULARIES: Record<string, Vocabulary> = {
       '(verification|security|sign ?in|log ?in|authentication|2fa|two (factor|step)|reset) (code|passcode|pin)',
       '(one time|single use|temporary) (password|passcode|pin)',
       '(sign ?in|log ?in|magic) link',
-      `(code|link|${DIGITS}) ${WORDS}to (sign ?in|log ?in|verify)`,
+      `(code|link|${DIGITS}) ${WORDS}to (sign ?in|log ?in|verify|confirm your (account|email|identity))`,
+      `otp:? ${WORDS}(is:? )?${DIGITS}`,
       `(click|tap) ${WORDS}(below|here) to (sign|log) ?in`,
       `reset (your|the) ${WORDS}password`,
       'password (reset|recovery)|reset password|your otp',
     ],
     codePhrases: [
       '(one time|single use|confirmation) code',
-      `(your|this|following) ${WORDS}(code|passcode)( is)?:? ${DIGITS}`,
-      `(enter (the )?code|otp( is)?):? ${DIGITS}`,
+      `(your|this|following) ${WORDS}(code|passcode|pin)( (for ${WORDS})?is)?:? ${DIGITS}`,
+      `(enter (the )?code|code below):? ${DIGITS}`,
+      "(do not|don't|never) share this (code|otp|pin)",
       `${DIGITS} is (your|the) ${WORDS}(code|passcode|otp)`,
     ],
     otherPurposeWords: [
@@ -44,7 +46,7 @@ const VOCABULARIES: Record<string, Vocabulary> = {
       'shipping',
       String.raw`\d+ off`,
       String.raw`save \W?\d+`,
-      'order',
+      '(?<!in )order',
       'trip',
       'booking',
       'reservation',
@@ -172,7 +174,7 @@ export function containsSignInCode({
   snippet: string;
 }): boolean {
   const text = normalizeSearchText(
-    `${subject}: ${snippet}`.replace(/\p{Pd}/gu, ' ').replaceAll('’', "'"),
+    `${subject}: ${snippet}`.replace(/\p{Pd}/gu, ' '),
   ).replace(FRAUD_ADVICE_PATTERN, '');
   if (SIGN_IN_PATTERN.test(text)) {
     return true;

@@ -44,6 +44,7 @@ describe('search of stored mail', () => {
     'croiss',
     '  order   josé ',
     'caf\0e',
+    '\u200bcafe',
   ])('finds a message by %j', async query => {
     expect(await listAllSubjects(account, {query})).toEqual(['Café order']);
   });
