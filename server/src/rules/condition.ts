@@ -10,8 +10,10 @@ import {
 export const MAX_CONDITION_COUNT = 10;
 const MAX_SUBJECT_LENGTH = 100;
 const MAX_VALUE_LENGTH = 320;
+/** `Name <address>`, unless the name starts with another address of a list. */
+const NAMED_ADDRESS_PATTERN = /^(?![^"]*@[^<]*[,;])[^<>]*<([^<>]*)>$/;
 
-export const conditionFieldSchema = z
+const conditionFieldSchema = z
   .enum(
     [
       'fromAddress',
@@ -77,20 +79,22 @@ const VALUE_FORMATS: Partial<Record<ConditionField, ValueFormat>> = {
   },
 };
 
-/** Also accepts `Name <address>` and `mailto:address`. */
+/** Also accepts `Name <address>`, a `mailto:` link, and the punctuation of a sentence around one. */
 function parseAddress(text: string): string {
   return normalizeText(text)
-    .replace(/ ?[,;]$/, '')
-    .replace(/^[^<>]*<([^<>]*)>$/, '$1')
-    .replace(/^mailto:/, '')
+    .replace(/ ?[,;.]$/, '')
+    .replace(NAMED_ADDRESS_PATTERN, '$1')
+    .replace(/^(["'])(.*)\1$/, '$2')
+    .replace(/^mailto:([^?]*).*$/, '$1')
     .trim();
 }
 
-/** Also accepts the URL of the sender's website. */
+/** Also accepts the address of the sender's website. */
 function parseDomain(text: string): string {
   return normalizeText(text)
-    .replace(/^https?:\/\/(?:www\.)?([^/?#]*).*$/, '$1')
-    .replace(/^\.|\.$/g, '');
+    .replace(/^https?:\/\/([^:/?#]*).*$/, '$1')
+    .replace(/^\.|\.$/g, '')
+    .replace(/^www\.(?=.+\.)/, '');
 }
 
 function findAddressError(address: string): string | undefined {
