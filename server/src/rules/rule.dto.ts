@@ -59,6 +59,13 @@ export const ruleCreationSchema = ruleDraftSchema
       .describe(
         'Repeating an id replaces that rule, so a request can be retried.',
       ),
+    position: z
+      .int()
+      .min(0)
+      .optional()
+      .describe(
+        'The index at which to insert the rule. By default, `origin` decides.',
+      ),
     origin: ruleOriginSchema.default('user'),
     correctedMessageId: messageIdSchema
       .optional()

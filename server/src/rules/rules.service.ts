@@ -53,7 +53,6 @@ export class RulesService {
       creation.id,
     );
     const rule = this.ruleListService.buildRule(accountId, creation);
-    let index = otherRules.length;
     if (creation.origin === 'user') {
       assertNameIsFree(rule.name, otherRules);
     } else {
@@ -61,22 +60,16 @@ export class RulesService {
         rule.name,
         otherRules.map(({name}) => name),
       );
-      index = findInsertionIndex(
-        otherRules,
-        rule,
-        await loadRecentMessages(manager, accountId),
-        await loadCorrectedMessage(
-          manager,
-          accountId,
-          creation.correctedMessageId,
-        ),
-      );
     }
-    const savedRules = await this.ruleListService.saveRules(manager, account, [
-      ...otherRules.slice(0, index),
-      rule,
-      ...otherRules.slice(index),
-    ]);
+    const position =
+      creation.position ??
+      (await findDefaultPosition(manager, accountId, creation, otherRules));
+
+    const savedRules = await this.ruleListService.saveRules(
+      manager,
+      account,
+      otherRules.toSpliced(position, 0, {...rule, position}),
+    );
     return requireRule(savedRules, rule.id);
   }
 
@@ -172,6 +165,23 @@ export class RulesService {
       return callback(manager, account, rules);
     });
   }
+}
+
+async function findDefaultPosition(
+  manager: EntityManager,
+  accountId: string,
+  creation: RuleCreation,
+  otherRules: Rule[],
+): Promise<number> {
+  if (creation.origin === 'user') {
+    return otherRules.length;
+  }
+  return findInsertionIndex(
+    otherRules,
+    creation,
+    await loadRecentMessages(manager, accountId),
+    await loadCorrectedMessage(manager, accountId, creation.correctedMessageId),
+  );
 }
 
 function requireRule(rules: Rule[], ruleId: string): Rule {

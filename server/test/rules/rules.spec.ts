@@ -12,7 +12,12 @@ import {
   startTestServer,
 } from '../support/index.js';
 import {buildRule} from './rule-factories.js';
-import {ANA_RULE, BANK_RULE, listRules} from './rule-requests.js';
+import {
+  ANA_RULE,
+  BANK_RULE,
+  listRuleNames,
+  listRules,
+} from './rule-requests.js';
 
 let server: TestServer;
 let account: TestAccount;
@@ -36,6 +41,14 @@ describe('POST /rules', () => {
       status: 201,
       body: {...BANK_RULE, id, position: 1, enabled: true, origin: 'user'},
     });
+  });
+
+  it('inserts the rule at the requested position', async () => {
+    await account.createTestRule(ANA_RULE);
+
+    await account.createTestRule({...BANK_RULE, position: 0});
+
+    expect(await listRuleNames(account)).toEqual(['Bank', 'Ana']);
   });
 
   it('keeps one rule, with the latest content, when an id is repeated', async () => {
