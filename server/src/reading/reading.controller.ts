@@ -1,4 +1,4 @@
-import {Controller, Get, Header, Param, StreamableFile} from '@nestjs/common';
+import {Controller, Get, Param, StreamableFile} from '@nestjs/common';
 import {ApiOkResponse, ApiProduces} from '@nestjs/swagger';
 
 import {Account} from '../accounts/account.entity.js';
@@ -15,15 +15,11 @@ import {
 } from './reading.dto.js';
 import {ReadingService} from './reading.service.js';
 
-/** Keeps mail out of the device's HTTP cache, which sign-out does not clear. */
-const NoStore = () => Header('Cache-Control', 'no-store');
-
 @Controller('messages/:id')
 export class ReadingController {
   constructor(private readonly readingService: ReadingService) {}
 
   @Get()
-  @NoStore()
   @ApiOkResponse({standardSchema: messageDetailSchema})
   getMessage(
     @CurrentAccount() account: Account,
@@ -33,7 +29,6 @@ export class ReadingController {
   }
 
   @Get('content')
-  @NoStore()
   @ApiOkResponse({standardSchema: messageContentSchema})
   getMessageContent(
     @CurrentAccount() account: Account,
@@ -43,7 +38,6 @@ export class ReadingController {
   }
 
   @Get('conversation')
-  @NoStore()
   @ApiOkResponse({standardSchema: conversationSchema})
   getConversation(
     @CurrentAccount() account: Account,
@@ -54,7 +48,6 @@ export class ReadingController {
 
   /** The sender controls the name and type, so neither appears in a header. */
   @Get('attachments/:index')
-  @NoStore()
   @ApiProduces('application/octet-stream')
   @ApiOkResponse({schema: {type: 'string', format: 'binary'}})
   async downloadAttachment(
