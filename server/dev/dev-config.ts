@@ -44,6 +44,8 @@ export function createDevConfig({
   });
   return Object.assign(config, {
     corsOrigins: appOrigins,
+    // The fake App Store's certificate chain has no OCSP responder.
+    billing: {...config.billing, checksCertificateRevocation: false},
     providerUrls: {
       appStore: `${fakesUrl}/app-store/Production`,
       appStoreSandbox: `${fakesUrl}/app-store/Sandbox`,

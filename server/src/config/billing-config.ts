@@ -1,5 +1,8 @@
+import {attempt} from 'es-toolkit';
+import {createPrivateKey} from 'node:crypto';
 import {z} from 'zod';
 
+import {storeSchema} from '../subscriptions/store-purchase.js';
 import {
   commaSeparatedList,
   parseEnvironment,
@@ -7,20 +10,23 @@ import {
   requiredString,
 } from './parse-environment.js';
 
+function isPrivateKey(pem: string): boolean {
+  const [error] = attempt(() => createPrivateKey(pem));
+  return !error;
+}
+
 const privateKeyPem = z
   .string()
-  .includes('PRIVATE KEY-----', 'Expected a private key in PEM format')
-  .transform(pem => pem.replaceAll('\\n', '\n'));
+  .overwrite(pem => pem.replaceAll('\\n', '\n'))
+  .refine(isPrivateKey, 'Expected a private key in PEM format');
 
-const productSchema = z
-  .object({
-    APPLICATION_ID: requiredString.default('app.stillpost'),
-    SUBSCRIPTION_PRODUCT_ID: requiredString.default('stillpost_monthly'),
-  })
-  .transform(values => ({
-    applicationId: values.APPLICATION_ID,
-    productId: values.SUBSCRIPTION_PRODUCT_ID,
-  }));
+const productSchema = z.object({
+  BILLING_STORES: commaSeparatedList
+    .pipe(z.array(storeSchema))
+    .default(storeSchema.options),
+  APPLICATION_ID: requiredString.default('app.stillpost'),
+  SUBSCRIPTION_PRODUCT_ID: requiredString.default('stillpost_monthly'),
+});
 
 const appStoreSchema = z
   .object({
@@ -31,7 +37,6 @@ const appStoreSchema = z
     APP_STORE_ROOT_CERTIFICATES: commaSeparatedList.pipe(
       z.array(z.base64().min(1)),
     ),
-    APP_STORE_REVOCATION_CHECKS: z.stringbool().default(true),
   })
   .transform(values => ({
     appId: values.APP_STORE_APP_ID,
@@ -41,7 +46,6 @@ const appStoreSchema = z
     rootCertificates: values.APP_STORE_ROOT_CERTIFICATES.map(certificate =>
       Buffer.from(certificate, 'base64'),
     ),
-    checksRevocation: values.APP_STORE_REVOCATION_CHECKS,
   }));
 
 const playSchema = z
@@ -58,22 +62,25 @@ export interface BillingConfig {
   /** The iOS bundle id and the Android package name. */
   applicationId: string;
   productId: string;
+  /** Whether Apple's certificates are checked online (OCSP). */
+  checksCertificateRevocation: boolean;
   appStore: AppStoreConfig | undefined;
   play: PlayConfig | undefined;
 }
 
-/** Each store is optional, but one of its variables makes the others required. */
+/** Requires the variables of each store in BILLING_STORES: without them, its users could not subscribe. */
 export function parseBillingConfig(
   environment: NodeJS.ProcessEnv,
 ): BillingConfig {
-  const hasPrefix = (prefix: string) =>
-    Object.keys(environment).some(name => name.startsWith(prefix));
+  const values = parseEnvironment(productSchema, environment);
   return {
-    ...parseEnvironment(productSchema, environment),
-    appStore: hasPrefix('APP_STORE_')
+    applicationId: values.APPLICATION_ID,
+    productId: values.SUBSCRIPTION_PRODUCT_ID,
+    checksCertificateRevocation: true,
+    appStore: values.BILLING_STORES.includes('appStore')
       ? parseEnvironment(appStoreSchema, environment)
       : undefined,
-    play: hasPrefix('PLAY_')
+    play: values.BILLING_STORES.includes('play')
       ? parseEnvironment(playSchema, environment)
       : undefined,
   };

@@ -16,10 +16,16 @@ const commaSeparatedUrls = commaSeparatedList.pipe(z.array(z.url()));
 const environmentSchema = z
   .object({
     DATABASE_URL: requiredString,
-    DATABASE_POOL_SIZE: positiveInteger.default(10),
+    // A scheduled task holds its lock on one connection and works on another.
+    DATABASE_POOL_SIZE: positiveInteger.min(2).default(10),
     HOST: requiredString.default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-    PUBLIC_URL: z.url(),
+    PUBLIC_URL: requiredString
+      .regex(
+        /^https?:\/\/[^/?#]+\/?$/,
+        'Expected an origin such as https://api.example.com',
+      )
+      .pipe(z.url()),
     PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
     JOB_CONCURRENCY: positiveInteger.default(50),
     LOG_LEVEL: z

@@ -61,8 +61,6 @@ export class FakeAppStore extends FakeStore {
         .export({type: 'pkcs8', format: 'pem'})
         .toString(),
       APP_STORE_ROOT_CERTIFICATES: (await this.signer).rootCertificate,
-      // The local chain has no OCSP responder.
-      APP_STORE_REVOCATION_CHECKS: 'false',
     };
   }
 

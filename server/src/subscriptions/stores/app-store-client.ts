@@ -29,11 +29,11 @@ function createClients(
   appStore: AppStoreConfig,
   environment: Environment,
 ): EnvironmentClients {
-  const {rootCertificates, checksRevocation, appId} = appStore;
+  const {rootCertificates, appId} = appStore;
   return {
     verifier: new SignedDataVerifier(
       rootCertificates,
-      checksRevocation,
+      config.billing.checksCertificateRevocation,
       environment,
       config.billing.applicationId,
       appId,
@@ -160,7 +160,7 @@ export class AppStoreClient {
     if (!clients) {
       throw new StoreUnavailableError(
         'appStore',
-        'the APP_STORE_ variables are not set',
+        'BILLING_STORES does not list it',
       );
     }
     return clients;

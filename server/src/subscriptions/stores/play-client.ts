@@ -101,7 +101,7 @@ export class PlayClient {
     if (!this.purchasesApi) {
       throw new StoreUnavailableError(
         'play',
-        'the PLAY_ variables are not set',
+        'BILLING_STORES does not list it',
       );
     }
     return this.purchasesApi;
