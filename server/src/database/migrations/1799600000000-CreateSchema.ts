@@ -26,6 +26,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "setupCompletedAt" TIMESTAMP WITH TIME ZONE,
                 "trialStartedAt" TIMESTAMP WITH TIME ZONE,
+                "avoidedCount" integer NOT NULL DEFAULT '0',
                 "expiryWarnedAt" TIMESTAMP WITH TIME ZONE,
                 "lastSeenAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "deviceLostAt" TIMESTAMP WITH TIME ZONE,
