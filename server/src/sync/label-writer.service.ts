@@ -26,44 +26,18 @@ const MAX_GROUP_SIZE = 1000;
 export class LabelWriterService {
   constructor(private readonly clock: Clock) {}
 
-  async applyLabelChanges(run: SyncRun): Promise<void> {
+  /** Resolves the Triage labels, and returns the outbox as the groups to apply, in order. */
+  async prepareGroups(run: SyncRun): Promise<LabelChange[][]> {
     const changes = await run.reader.find(LabelChange, {
       where: {accountId: run.account.id},
       order: {sequence: 'ASC'},
     });
     await this.resolveLabels(run);
     const groups = [...Map.groupBy(changes, change => change.groupId).values()];
-    for (const group of groups.flatMap(rows => chunk(rows, MAX_GROUP_SIZE))) {
-      await this.applyGroup(run, group);
-    }
+    return groups.flatMap(rows => chunk(rows, MAX_GROUP_SIZE));
   }
 
-  private async resolveLabels(run: SyncRun): Promise<void> {
-    const {
-      id: accountId,
-      triageLabelIds,
-      sortingStoppedAt,
-      trialStartedAt,
-    } = run.account;
-    if (triageLabelIds || sortingStoppedAt) {
-      return;
-    }
-    if (
-      trialStartedAt ||
-      (await run.reader.existsBy(Message, {accountId, labelled: true}))
-    ) {
-      // A mailbox that refuses new labels must still get its releases.
-      const labelIds = await ensureTriageLabels(run.gmail).catch(
-        ignoreGmailErrors('conflict', 'rejected'),
-      );
-      await run.updateAccount({triageLabelIds: labelIds ?? null});
-    }
-  }
-
-  private async applyGroup(
-    run: SyncRun,
-    changes: LabelChange[],
-  ): Promise<void> {
+  async applyGroup(run: SyncRun, changes: LabelChange[]): Promise<void> {
     const recordedAt = this.clock.now();
     const writes = await run.runTransaction((manager, account) =>
       this.recordWrites(manager, account, changes, recordedAt),
@@ -89,6 +63,28 @@ export class LabelWriterService {
     const failure = results.find(result => result.error);
     if (failure) {
       throw failure.error;
+    }
+  }
+
+  private async resolveLabels(run: SyncRun): Promise<void> {
+    const {
+      id: accountId,
+      triageLabelIds,
+      sortingStoppedAt,
+      trialStartedAt,
+    } = run.account;
+    if (triageLabelIds || sortingStoppedAt) {
+      return;
+    }
+    if (
+      trialStartedAt ||
+      (await run.reader.existsBy(Message, {accountId, labelled: true}))
+    ) {
+      // A mailbox that refuses new labels must still get its releases.
+      const labelIds = await ensureTriageLabels(run.gmail).catch(
+        ignoreGmailErrors('conflict', 'rejected'),
+      );
+      await run.updateAccount({triageLabelIds: labelIds ?? null});
     }
   }
 

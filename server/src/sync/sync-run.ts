@@ -38,6 +38,14 @@ export class SyncRun {
     });
   }
 
+  /** Continues under the same fencing token, with the current cursor and a new start time. */
+  restart(startedAt: Date): Promise<SyncRun> {
+    return this.runTransaction(
+      async (_manager, account) =>
+        new SyncRun(this.dataSource, account, this.gmail, startedAt),
+    );
+  }
+
   async updateAccount(changes: Partial<Account>): Promise<void> {
     const {id, syncFencingToken} = this.account;
     const {affected} = await this.dataSource.manager.update(

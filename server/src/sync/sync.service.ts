@@ -2,6 +2,7 @@ import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 
 import {Account} from '../accounts/account.entity.js';
+import {SECOND_MS, addMilliseconds} from '../common/durations.js';
 import {Clock} from '../config/clock.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import {isGmailError} from '../gmail/gmail-error.js';
@@ -17,6 +18,8 @@ import {ReleasesService} from './releases.service.js';
 import {SupersededRunError, SyncRun} from './sync-run.js';
 import {SYNC_QUEUE} from './sync.queue.js';
 import {TeardownService} from './teardown.service.js';
+
+const MAX_HISTORY_AGE_MS = 5 * SECOND_MS;
 
 /** The job behind every notification, poll, user action and release. */
 @Injectable()
@@ -51,7 +54,7 @@ export class SyncService implements OnModuleInit {
     try {
       await this.processHistory(run);
       await this.releasesService.releaseDueMessages(run);
-      await this.labelWriterService.applyLabelChanges(run);
+      await this.applyLabelChanges(run);
       await this.releasesService.announceReleases(run);
       await this.teardownService.completeRemoval(run);
     } catch (error) {
@@ -78,6 +81,19 @@ export class SyncService implements OnModuleInit {
         this.clock.now(),
       )
     );
+  }
+
+  /** A slow run reads history again, or it would return mail that the user has trashed meanwhile. */
+  private async applyLabelChanges(initialRun: SyncRun): Promise<void> {
+    let run = initialRun;
+    for (const group of await this.labelWriterService.prepareGroups(run)) {
+      const now = this.clock.now();
+      if (now > addMilliseconds(run.startedAt, MAX_HISTORY_AGE_MS)) {
+        run = await run.restart(now);
+        await this.processHistory(run);
+      }
+      await this.labelWriterService.applyGroup(run, group);
+    }
   }
 
   /** Commits Gmail's changes, new mail, its label changes and pushes, and the cursor together. */

@@ -1,6 +1,7 @@
 import {range} from 'es-toolkit';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
+import {SECOND_MS} from '../../src/common/durations.js';
 import {SyncService} from '../../src/sync/sync.service.js';
 import {LabelChange} from '../../src/triage/label-change.entity.js';
 import {
@@ -81,6 +82,23 @@ describe('concurrent changes', () => {
     await account.waitUntilIdle();
 
     expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
+  });
+
+  it('does not release mail that was trashed during a slow sync', async () => {
+    const {id} = await account.deliverMessage(DAILY_MAIL);
+    const historyRead = account.mailbox.faults.pauseCall({
+      method: 'history.list',
+      stage: 'response',
+    });
+    await account.api.post('/intrays/daily/release');
+    await historyRead.reached;
+
+    account.mailbox.trashMessage(id);
+    await server.clock.advanceBy(6 * SECOND_MS);
+    historyRead.resume();
+    await account.waitUntilIdle();
+
+    expect(account.mailbox.getLabelNames(id)).not.toContain('INBOX');
   });
 
   it('restores INBOX when a timed-out hold takes effect after the release', async () => {
