@@ -1,12 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  FLUSH,
   type MigrationManifest,
   type PersistConfig,
+  type Persistor,
   createMigrate,
 } from 'redux-persist';
 
+import {readProtectedData} from 'src/helpers/storage';
+
+import {selectIsAppActive} from './connectionSlice';
 import {mailCacheTransform} from './mail/storageLimits';
-import type {RootState} from './store';
+import type {AppStartListening, RootState} from './store';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
@@ -23,11 +28,30 @@ const MIGRATIONS: MigrationManifest = {};
 
 export const persistConfig: PersistConfig<RootState> = {
   key: 'stillpost',
-  storage: AsyncStorage,
+  storage: {
+    ...AsyncStorage,
+    // After a failed read, empty state would overwrite queued actions.
+    getItem: (key: string) =>
+      readProtectedData(() => AsyncStorage.getItem(key)),
+  },
   whitelist: PERSISTED_SLICES,
   transforms: [mailCacheTransform],
   version: STATE_VERSION,
   migrate: createMigrate(MIGRATIONS),
-  // After the default 5 s timeout, empty state would overwrite queued actions.
+  // The default 5 s timeout would have the same effect.
   timeout: 0,
+};
+
+/** redux-persist writes from a timer, and timers stop when the app leaves the foreground. */
+export const addBackgroundFlushListener = (
+  startListening: AppStartListening,
+  persistor: Persistor,
+) => {
+  startListening({
+    predicate: (action, state) =>
+      !selectIsAppActive(state) && action.type !== FLUSH,
+    effect: async () => {
+      await persistor.flush();
+    },
+  });
 };

@@ -1,6 +1,7 @@
 import {accountApi} from 'src/apis/accountApi';
 import type {Account} from 'src/apis/generatedApi';
 import {requestAuthorization} from 'src/helpers/authorization';
+import {readProtectedData} from 'src/helpers/storage';
 
 import {selectAccount} from './accountSlice';
 import {sessionNotFound, sessionStarted, signedOut} from './sessionSlice';
@@ -10,9 +11,9 @@ export const restoreSession =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {services}) => {
     // An unreadable keychain entry is equivalent to an expired session.
-    const sessionToken = await services.secureStorage
-      .getItem('sessionToken')
-      .catch(() => null);
+    const sessionToken = await readProtectedData(() =>
+      services.secureStorage.getItem('sessionToken'),
+    ).catch(() => null);
     dispatch(sessionToken ? sessionStarted(sessionToken) : sessionNotFound());
   };
 

@@ -15,7 +15,7 @@ import type {DeviceServices} from 'src/services/deviceServices';
 
 import {restoreDrafts} from './drafts/draftPersistence';
 import {addListeners} from './listeners';
-import {persistConfig} from './persistence';
+import {addBackgroundFlushListener, persistConfig} from './persistence';
 import {createPushHandlers} from './push/createPushHandlers';
 import {rootReducer} from './rootReducer';
 import {restoreSession} from './sessionThunks';
@@ -71,7 +71,8 @@ export const createAppStore = (dependencies: AppDependencies) => {
     await store.dispatch(restoreDrafts());
     await store.dispatch(restoreSession());
   };
-  persistStore(store, null, () => void completeRestoration());
+  const persistor = persistStore(store, null, () => void completeRestoration());
+  addBackgroundFlushListener(listenerMiddleware.startListening, persistor);
   dependencies.services.push.registerHandlers(createPushHandlers(store));
   return store;
 };
