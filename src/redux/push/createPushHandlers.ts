@@ -1,4 +1,5 @@
 import {accountApi} from 'src/apis/accountApi';
+import {connectionChanged} from 'src/redux/connectionSlice';
 import {mailRefreshRequested} from 'src/redux/mail/loadSlice';
 import {queueMessageChange} from 'src/redux/mail/queueThunks';
 import {selectPendingActionCount} from 'src/redux/mail/selectors';
@@ -69,6 +70,8 @@ export const createPushHandlers = (store: Store): PushHandlers => ({
     if (action === 'open') {
       store.dispatch(pushTapped(data));
     } else if (data.kind === 'message') {
+      // Nothing polls in the background, so an offline state may be hours old.
+      store.dispatch(connectionChanged(true));
       store.dispatch(
         queueMessageChange([data.messageId], CHANGE_BY_ACTION[action]),
       );

@@ -5,6 +5,7 @@ import {findMessage} from 'dev/backend/routes/messages';
 import {pressButton} from 'dev/testing/interactions';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 import type {PushData} from 'src/helpers/pushData';
+import {connectionChanged} from 'src/redux/connectionSlice';
 import {signedOut} from 'src/redux/sessionSlice';
 import type {PushAction} from 'src/services/push';
 
@@ -116,6 +117,15 @@ describe('a notification action', () => {
 
     await app.setOnline(true);
     await advanceTime(500);
+
+    expect(getBankMessage().archived).toBe(true);
+  });
+
+  it('is sent although the last request before suspension failed', async () => {
+    await app.setAppState('background');
+    await act(() => app.getStore().dispatch(connectionChanged(false)));
+
+    await respondToPush(BANK_PUSH, 'archive');
 
     expect(getBankMessage().archived).toBe(true);
   });
