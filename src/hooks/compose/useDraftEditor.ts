@@ -47,7 +47,8 @@ export const useDraftEditor = (initialDraft: DraftContent) => {
     setLocalErrors(
       omitBy(fieldErrors, (_error, fieldName) => fieldName in changes),
     );
-    scheduleSave(nextContent);
+    // The keyboard commits a pending autocorrection as it closes, which must not recreate a sent draft.
+    if (navigation.isFocused()) scheduleSave(nextContent);
     return nextContent;
   };
 

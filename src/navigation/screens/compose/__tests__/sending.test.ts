@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {type Backend, createBackend} from 'dev/backend/createBackend';
 import {BackendError} from 'dev/backend/routing';
@@ -51,6 +51,19 @@ it('confirms a send and keeps no draft', async () => {
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
   expect(screen.queryByText(/unsent draft|waiting to send/)).toBeNull();
+});
+
+it('keeps no draft when the closing keyboard commits an autocorrection', async () => {
+  await renderApp();
+  await writeResponse();
+  const bodyInput = screen.getByLabelText('Message');
+  await userEvent.press(screen.getByRole('button', {name: 'Send'}));
+
+  await fireEvent.changeText(bodyInput, `${REPLY_TEXT} `);
+  await advanceTime(500);
+  await pressButton('Back');
+
+  expect(screen.queryByText(/unsent draft/)).toBeNull();
 });
 
 describe('offline', () => {
