@@ -8,6 +8,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 
 import type {ToastOptions} from 'src/components/indicators/Toast';
 import ToastHost from 'src/components/indicators/ToastHost';
@@ -76,15 +77,25 @@ const ToastProvider = ({children}: PropsWithChildren) => {
   return (
     <ToastControlsContext value={controls}>
       <ToastInsetContext value={registerInset}>{children}</ToastInsetContext>
-      {toast && (
-        <ToastHost
-          toast={toast}
-          bottomInset={Math.max(0, ...insets.map(inset => inset.height))}
-          onHide={controls.hideToast}
-        />
-      )}
+      {/* Always mounted, because it ignores a keyboard that is already open. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        testID="toast-overlay"
+        style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && (
+          <ToastHost
+            toast={toast}
+            bottomInset={Math.max(0, ...insets.map(inset => inset.height))}
+            onHide={controls.hideToast}
+          />
+        )}
+      </KeyboardAvoidingView>
     </ToastControlsContext>
   );
 };
 
 export default ToastProvider;
+
+const styles = StyleSheet.create({
+  overlay: {justifyContent: 'flex-end', pointerEvents: 'box-none'},
+});

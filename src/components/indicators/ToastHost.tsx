@@ -1,10 +1,5 @@
 import {useEffect} from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
 import {useScreenReaderEnabled} from 'src/hooks/accessibility/useScreenReaderEnabled';
 import {spacing} from 'src/theme';
@@ -54,20 +49,14 @@ const ToastHost = ({toast, bottomInset, onHide}: ToastHostProps) => {
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View
-        style={[styles.container, {marginBottom: bottomInset + spacing.md}]}>
-        <Toast key={toast.message} {...toast} onActionPress={runAction} />
-      </View>
-    </KeyboardAvoidingView>
+    <View style={[styles.container, {marginBottom: bottomInset + spacing.md}]}>
+      <Toast key={toast.message} {...toast} onActionPress={runAction} />
+    </View>
   );
 };
 
 export default ToastHost;
 
 const styles = StyleSheet.create({
-  overlay: {justifyContent: 'flex-end', pointerEvents: 'box-none'},
   container: {marginHorizontal: spacing.lg},
 });
