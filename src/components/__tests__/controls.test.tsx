@@ -1,4 +1,5 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import Button from '../buttons/Button';
 import TextField from '../input/TextField';
@@ -45,6 +46,14 @@ describe('WeekdayPicker', () => {
 });
 
 describe('TextField', () => {
+  it('announces its error to screen readers', async () => {
+    await render(<TextField label="Name" error="Give the rule a name" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Give the rule a name',
+    );
+  });
+
   it('exposes its error as an alert', async () => {
     await render(<TextField label="Name" error="Give the rule a name" />);
 

@@ -9,7 +9,9 @@ type SpinnerProps = {
 const Spinner = ({color = 'textSecondary'}: SpinnerProps) => {
   const {colors} = useTheme();
 
-  return <ActivityIndicator aria-label="Loading" color={colors[color]} />;
+  return (
+    <ActivityIndicator accessibilityLabel="Loading" color={colors[color]} />
+  );
 };
 
 export default Spinner;

@@ -11,6 +11,8 @@ import {
   useTheme,
 } from 'src/theme';
 
+import FieldError from './FieldError';
+
 type TextFieldProps = TextInputProps & {
   label: string;
   /** Keeps `label` as the accessible name without displaying it. */
@@ -61,11 +63,7 @@ const TextField = ({
           style,
         ]}
       />
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
     </View>
   );
 };

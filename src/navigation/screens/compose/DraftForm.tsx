@@ -2,6 +2,7 @@ import {type ComponentRef, useRef, useState} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
 
 import Touchable from 'src/components/buttons/Touchable';
+import FieldError from 'src/components/input/FieldError';
 import Text from 'src/components/ui/Text';
 import {
   type DraftContent,
@@ -11,7 +12,6 @@ import {
 } from 'src/helpers/drafts';
 import {MIN_TARGET_SIZE, spacing} from 'src/theme';
 
-import FieldError from './FieldError';
 import FieldRow from './FieldRow';
 import PlainInput from './PlainInput';
 import RecipientField from './RecipientField';
@@ -79,7 +79,7 @@ const DraftForm = ({content, errors, isEditable, onChange}: DraftFormProps) => {
           onSubmitEditing={() => bodyRef.current?.focus()}
         />
       </FieldRow>
-      <FieldError error={errors.body} />
+      <FieldError error={errors.body} style={styles.bodyError} />
       <PlainInput
         ref={bodyRef}
         aria-label="Message"
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
     lineHeight: 24,
     verticalAlign: 'top',
   },
+  bodyError: {paddingTop: spacing.sm},
   fullHeight: {flexGrow: 1},
 });

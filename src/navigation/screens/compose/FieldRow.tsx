@@ -1,11 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import FieldError from 'src/components/input/FieldError';
 import Divider from 'src/components/ui/Divider';
 import Text from 'src/components/ui/Text';
 import {MIN_TARGET_SIZE, spacing} from 'src/theme';
-
-import FieldError from './FieldError';
 
 type FieldRowProps = PropsWithChildren<{
   label: string;
@@ -24,7 +23,7 @@ const FieldRow = ({label, error, trailing, children}: FieldRowProps) => (
       <View style={styles.content}>{children}</View>
       {trailing}
     </View>
-    <FieldError error={error} />
+    <FieldError error={error} style={styles.error} />
     <Divider />
   </View>
 );
@@ -39,5 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   label: {justifyContent: 'center', minHeight: MIN_TARGET_SIZE},
+  error: {paddingTop: spacing.xs, paddingBottom: spacing.sm},
   content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
 });

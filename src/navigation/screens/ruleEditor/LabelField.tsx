@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import type {Condition} from 'src/apis/generatedApi';
-import Text from 'src/components/ui/Text';
+import FieldError from 'src/components/input/FieldError';
 import {useSheet} from 'src/contexts/SheetProvider';
 import {useLabelNames} from 'src/hooks/rules/useLabelNames';
 import {createThemedStyles, radii, spacing} from 'src/theme';
@@ -38,11 +38,7 @@ const LabelField = ({condition, error, onChange}: LabelFieldProps) => {
         onPress={openLabelSheet}
         style={[styles.button, error ? styles.invalid : undefined]}
       />
-      {error ? (
-        <Text role="alert" variant="secondary" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
     </View>
   );
 };
