@@ -1,6 +1,7 @@
 import type {TriageLabelIds} from '../accounts/account.entity.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import {ignoreGmailErrors} from '../gmail/gmail-error.js';
+import type {GmailLabel} from '../gmail/gmail.types.js';
 import {
   TRIAGE_LABEL_NAMES,
   isSameLabelName,
@@ -26,9 +27,23 @@ export async function ensureTriageLabels(
   };
 }
 
+/** Stillpost never applies the parent label, so mail that carries it was filed there by the user. */
+async function isUsersOwnLabel(
+  gmail: GmailClient,
+  {id, name}: GmailLabel,
+): Promise<boolean> {
+  if (!isSameLabelName(name, TRIAGE_LABEL_NAMES.parent)) {
+    return false;
+  }
+  const {messages} = await gmail.listMessages({labelIds: [id], pageSize: 1});
+  return messages.length > 0;
+}
+
 export async function deleteTriageLabels(gmail: GmailClient): Promise<void> {
   const labels = await gmail.listLabels();
-  for (const {id} of labels.filter(label => isTriageLabelName(label.name))) {
-    await gmail.deleteLabel(id).catch(ignoreGmailErrors('notFound'));
+  for (const label of labels.filter(({name}) => isTriageLabelName(name))) {
+    if (!(await isUsersOwnLabel(gmail, label))) {
+      await gmail.deleteLabel(label.id).catch(ignoreGmailErrors('notFound'));
+    }
   }
 }

@@ -1,6 +1,7 @@
 import {uniq} from 'es-toolkit';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
+import {listAccountTables} from '../../dev/list-account-tables.js';
 import {
   type TestAccount,
   type TestServer,
@@ -33,16 +34,14 @@ function listCallOrder(methods: string[]) {
   );
 }
 
-async function listTablesWithAccountRows() {
-  const tableNames = [
-    ...server.dataSource.entityMetadatas.map(entity => `"${entity.tableName}"`),
-    'pgboss.job',
-  ];
-  const queries = tableNames.map(
-    name =>
-      `SELECT '${name}' AS name FROM ${name} AS row WHERE row::text LIKE $1`,
-  );
-  return server.dataSource.query(queries.join(' UNION '), [`%${account.id}%`]);
+/** Polls, because pg-boss's queue statistics name a running job until their next refresh. */
+async function expectNoAccountRows() {
+  await expect
+    .poll(() => listAccountTables(server.dataSource, account.id), {
+      timeout: 20_000,
+      interval: 500,
+    })
+    .toEqual([]);
 }
 
 describe('DELETE /account/labels', () => {
@@ -54,6 +53,17 @@ describe('DELETE /account/labels', () => {
 
     expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
     expect(listTriageLabelNames(account)).toEqual([]);
+  });
+
+  it('keeps a Triage label under which the user has filed mail', async () => {
+    await account.deliverMessage({
+      labelIds: [account.mailbox.labels.getId('Triage')],
+    });
+
+    await account.api.delete('/account/labels');
+    await account.waitUntilIdle();
+
+    expect(listTriageLabelNames(account)).toEqual(['Triage']);
   });
 
   it('keeps the labels while held mail cannot be returned', async () => {
@@ -110,7 +120,7 @@ describe('DELETE /account', () => {
     await account.api.delete('/account');
     await account.waitUntilIdle();
 
-    expect(await listTablesWithAccountRows()).toEqual([]);
+    await expectNoAccountRows();
   });
 
   it('returns a message that a running sync is holding', async () => {
@@ -144,7 +154,7 @@ describe('DELETE /account', () => {
     await server.startApp();
 
     expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
-    expect(await listTablesWithAccountRows()).toEqual([]);
+    await expectNoAccountRows();
   });
 
   it('erases an account whose grant is revoked', async () => {
@@ -154,6 +164,6 @@ describe('DELETE /account', () => {
     await account.api.delete('/account');
     await account.waitUntilIdle();
 
-    expect(await listTablesWithAccountRows()).toEqual([]);
+    await expectNoAccountRows();
   });
 });
