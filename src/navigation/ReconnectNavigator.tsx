@@ -1,12 +1,12 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
-import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import ReconnectScreen from './screens/reconnect/ReconnectScreen';
+import {useStackScreenOptions} from './useStackScreenOptions';
 
 const Stack = createStackNavigator<{Reconnect: undefined}>();
 
 const ReconnectNavigator = () => (
-  <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+  <Stack.Navigator screenOptions={useStackScreenOptions()}>
     <Stack.Screen name="Reconnect" component={ReconnectScreen} />
   </Stack.Navigator>
 );

@@ -2,10 +2,10 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {useAccountRefresh} from 'src/hooks/account/useAccountRefresh';
 
-import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import SetupNotificationsScreen from './screens/setup/SetupNotificationsScreen';
 import SetupScheduleScreen from './screens/setup/SetupScheduleScreen';
 import type {SetupStackParamList} from './types';
+import {useStackScreenOptions} from './useStackScreenOptions';
 
 const Stack = createStackNavigator<SetupStackParamList>();
 
@@ -13,7 +13,7 @@ const SetupNavigator = () => {
   useAccountRefresh();
 
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="SetupSchedule" component={SetupScheduleScreen} />
       <Stack.Screen
         name="SetupNotifications"

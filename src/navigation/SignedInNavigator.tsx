@@ -2,7 +2,6 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import SignedInEffects from './SignedInEffects';
 import TabNavigator from './TabNavigator';
-import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import ComposeScreen from './screens/compose/ComposeScreen';
 import YourWeekScreen from './screens/insights/YourWeekScreen';
 import MessageScreen from './screens/message/MessageScreen';
@@ -11,12 +10,13 @@ import PresetsScreen from './screens/presets/PresetsScreen';
 import RuleEditorScreen from './screens/ruleEditor/RuleEditorScreen';
 import SearchScreen from './screens/search/SearchScreen';
 import type {SignedInStackParamList} from './types';
+import {useStackScreenOptions} from './useStackScreenOptions';
 
 const Stack = createStackNavigator<SignedInStackParamList>();
 
 const SignedInNavigator = () => (
   <>
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Message" component={MessageScreen} />
       <Stack.Screen

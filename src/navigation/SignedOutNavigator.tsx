@@ -1,12 +1,12 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
-import {STACK_SCREEN_OPTIONS} from './screenOptions';
 import WelcomeScreen from './screens/welcome/WelcomeScreen';
+import {useStackScreenOptions} from './useStackScreenOptions';
 
 const Stack = createStackNavigator<{Welcome: undefined}>();
 
 const SignedOutNavigator = () => (
-  <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+  <Stack.Navigator screenOptions={useStackScreenOptions()}>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
   </Stack.Navigator>
 );
