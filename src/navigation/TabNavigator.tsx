@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import Text from 'src/components/ui/Text';
 import {useTheme} from 'src/theme';
 
 import TabBarBackground from './TabBarBackground';
@@ -13,6 +14,8 @@ import type {TabParamList} from './types';
 import {useIntrayTabOptions} from './useIntrayTabOptions';
 
 const TAB_BAR_HEIGHT = 56;
+// Five labels share the screen's width.
+const MAX_LABEL_SCALE = 1.3;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -32,7 +35,14 @@ const TabNavigator = () => {
         tabBarAccessibilityLabel: route.name,
         tabBarButtonTestID: `tab-${route.name}`,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: ({color}) => (
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={[styles.label, {color}]}>
+            {route.name}
+          </Text>
+        ),
         tabBarStyle: [styles.tabBar, {height}],
         tabBarBackground: () => <TabBarBackground />,
         tabBarIcon: ({focused}) => (
