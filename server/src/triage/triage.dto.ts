@@ -16,7 +16,7 @@ const versionSchema = z
   .describe('The change is ignored unless the message has this version.');
 
 const messageChangesSchema = z
-  .object({
+  .strictObject({
     intray: messageIntraySchema
       .optional()
       .describe('Moves and unarchives the message.'),
@@ -28,11 +28,23 @@ const messageChangesSchema = z
     archived: z.boolean().optional(),
     unread: z.boolean().optional(),
   })
+  .refine(
+    ({intray, archived, unread}) =>
+      (intray ?? archived ?? unread) !== undefined,
+    'Expected at least one of intray, archived and unread',
+  )
+  .refine(
+    ({intray, section}) => intray !== 'unsorted' || section === 'paused',
+    {
+      path: ['intray'],
+      message: 'Only an undo, with section "paused", can restore "unsorted"',
+    },
+  )
   .meta({id: 'MessageChanges'});
 export type MessageChanges = z.infer<typeof messageChangesSchema>;
 
 export const updateMessageSchema = messageChangesSchema
-  .extend({version: versionSchema})
+  .safeExtend({version: versionSchema})
   .meta({id: 'UpdateMessageRequest'});
 export type UpdateMessageDto = z.infer<typeof updateMessageSchema>;
 

@@ -147,6 +147,17 @@ describe('PATCH /messages/{id}', () => {
     });
   });
 
+  it.each([
+    [{}, {request: expect.stringContaining('at least one')}],
+    [{archive: true}, {request: expect.stringContaining('"archive"')}],
+    [{intray: 'unsorted'}, {intray: expect.stringContaining('undo')}],
+  ])('refuses the changes %j', async (changes, fieldErrors) => {
+    expect(await updateMessage('abc', changes)).toMatchObject({
+      status: 400,
+      body: {fieldErrors},
+    });
+  });
+
   it('names the invalid field', async () => {
     const response = await updateMessage('abc', {intray: 'monthly'});
 
