@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createMessage} from 'dev/backend/fixtures/messages';
-import {openTab, pressButton} from 'dev/testing/interactions';
+import {pressButton} from 'dev/testing/interactions';
 import {renderApp} from 'dev/testing/renderApp';
 import {queueMessageChange} from 'src/redux/mail/queueThunks';
 
@@ -34,18 +34,28 @@ it('offers a retry when the account fails to load', async () => {
   expect(await screen.findByRole('heading', {name: 'Now'})).toBeOnTheScreen();
 });
 
-it('recovers from a render error', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const {services} = await renderApp();
-  services.locale.uses24HourClock.mockImplementation(() => {
-    throw new Error('Render failed');
+describe('a render error', () => {
+  beforeEach(async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const HtmlView = () => {
+      throw new Error('Render failed');
+    };
+    await renderApp({services: {HtmlView}});
+    await pressButton(/Lease renewal/);
+    await screen.findByRole('heading', {name: 'Something went wrong'});
+    consoleError.mockRestore();
   });
-  await openTab('Settings');
-  await screen.findByRole('heading', {name: 'Something went wrong'});
-  services.locale.uses24HourClock.mockReturnValue(true);
-  consoleError.mockRestore();
 
-  await pressButton('Try again');
+  it('is recovered from by trying again', async () => {
+    await pressButton('Try again');
 
-  expect(await screen.findByRole('heading', {name: 'Now'})).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', {name: 'Now'})).toBeOnTheScreen();
+  });
+
+  it('is recovered from by signing out', async () => {
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Connect Gmail')).toBeOnTheScreen();
+  });
 });
