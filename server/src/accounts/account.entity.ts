@@ -76,6 +76,10 @@ export class Account {
   @Column('timestamptz', {nullable: true})
   trialStartedAt: Date | null;
 
+  /** Messages sorted into Daily or Weekly on arrival. Their rows are deleted over time. */
+  @Column('integer', {default: 0})
+  avoidedCount: number;
+
   /** Time of the last push about the end of the trial or subscription. */
   @Column('timestamptz', {nullable: true})
   expiryWarnedAt: Date | null;

@@ -25,9 +25,7 @@ export class InsightsController {
 
   @Get('total')
   @ApiOkResponse({standardSchema: insightsTotalSchema})
-  getInsightsTotal(
-    @CurrentAccount() account: Account,
-  ): Promise<InsightsTotalDto> {
-    return this.insightsService.getInsightsTotal(account.id);
+  getInsightsTotal(@CurrentAccount() account: Account): InsightsTotalDto {
+    return {avoidedCount: account.avoidedCount};
   }
 }

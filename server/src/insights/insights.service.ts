@@ -1,16 +1,14 @@
 import {Injectable} from '@nestjs/common';
-import {DataSource, In, MoreThanOrEqual} from 'typeorm';
+import {DataSource, MoreThanOrEqual} from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
-import {scheduledIntraySchema} from '../messages/intray.js';
-import {Message} from '../messages/message.entity.js';
 import {compileRules} from '../rules/evaluate-rules.js';
 import {SortingService} from '../sorting/sorting.service.js';
 import {
   type MessageUsage,
   createMessageUsageQuery,
 } from '../usage/message-usage.js';
-import type {InsightsTotalDto, WeekInsightsDto} from './insights.dto.js';
+import type {WeekInsightsDto} from './insights.dto.js';
 import {computeWeekStart, summarizeWeek} from './summarize-week.js';
 
 @Injectable()
@@ -40,15 +38,5 @@ export class InsightsService {
       predictIntray: message =>
         findWinningRule(message)?.targetIntray ?? settings.unmatchedIntray,
     });
-  }
-
-  /** No message is sorted on arrival before the trial begins, so the count needs no start date. */
-  async getInsightsTotal(accountId: string): Promise<InsightsTotalDto> {
-    const avoidedCount = await this.dataSource.manager.countBy(Message, {
-      accountId,
-      sortedOnArrival: true,
-      sortedIntray: In(scheduledIntraySchema.options),
-    });
-    return {avoidedCount};
   }
 }

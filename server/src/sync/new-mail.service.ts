@@ -4,6 +4,7 @@ import {Any, type EntityManager} from 'typeorm';
 
 import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {INBOX, SENT} from '../gmail/system-labels.js';
+import {incrementAvoidedCount} from '../insights/increment-avoided-count.js';
 import {Message} from '../messages/message.entity.js';
 import {PushService} from '../push/push.service.js';
 import {SentMailService} from '../sent-mail/sent-mail.service.js';
@@ -118,6 +119,7 @@ export class NewMailService {
       manager,
       sortedRows.filter(row => row.labelled),
     );
+    await incrementAvoidedCount(manager, account.id, sortedRows);
     await this.pushService.enqueueMessagePushes(
       manager,
       account,

@@ -95,4 +95,14 @@ describe('GET /insights/total', () => {
 
     expect(await getTotal()).toEqual({avoidedCount: 1});
   });
+
+  it('still counts mail whose row retention has deleted', async () => {
+    const {id} = await account.deliverMessage(DAILY_MESSAGE);
+    await account.api.patch(`/messages/${id}`, {archived: true});
+    await account.waitUntilIdle();
+
+    await server.advanceClock({days: 91});
+
+    expect(await getTotal()).toEqual({avoidedCount: 1});
+  });
 });
