@@ -3,7 +3,9 @@ import NetInfo, {
   type NetInfoState,
 } from '@react-native-community/netinfo';
 import {act} from '@testing-library/react-native';
-import {AppState, type AppStateStatus} from 'react-native';
+import {AppState, type AppStateStatus, BackHandler} from 'react-native';
+
+const TRANSITION_DURATION_MS = 1000;
 
 /** Replaces NetInfo's events with a switch. */
 export const simulateNetwork = () => {
@@ -43,6 +45,33 @@ export const simulateAppState = () => {
     setAppState: (status: AppStateStatus) => {
       AppState.currentState = status;
       return act(() => [...listeners].forEach(listener => listener(status)));
+    },
+  };
+};
+
+/** Replaces BackHandler, which calls its newest listeners first until one returns true. Call before rendering. */
+export const simulateBackButton = () => {
+  const listeners = new Set<
+    Parameters<typeof BackHandler.addEventListener>[1]
+  >();
+
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return {remove: () => listeners.delete(listener)};
+    });
+
+  return {
+    pressBackButton: async () => {
+      await act(() =>
+        [...listeners]
+          .reverse()
+          .some(listener =>
+            listener({type: 'hardwareBackPress', timeStamp: 0}),
+          ),
+      );
+      await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS));
     },
   };
 };
