@@ -1,12 +1,12 @@
 // The process behind one Playwright worker: the dev stack on a fresh database and free ports.
 import {DataSource} from 'typeorm';
 
-import {migrateDatabase} from '../src/database/migrate-database.js';
 import {AdjustableClock} from './adjustable-clock.js';
-import {seedReturningUser} from './demo/seed-demo.js';
+import {seedNewUser, seedReturningUser} from './demo/seed-demo.js';
 import {createTemporaryDatabase} from './dev-database.js';
 import {DevStack} from './dev-stack.js';
 import {listAccountTables} from './list-account-tables.js';
+import {migrateDatabase} from './migrate-database.js';
 import {announceStack, waitForStopRequest} from './process-lifecycle.js';
 import {waitForDueWork, waitUntilIdle} from './wait-for-work.js';
 
@@ -17,6 +17,7 @@ function addControlRoutes(stack: DevStack): void {
   const actionsByPath = {
     '/control/idle': () => waitUntilIdle(stack, {ignoreRetries: true}),
     '/control/demo-account': () => seedReturningUser(stack, 'UTC'),
+    '/control/demo-mailbox': () => seedNewUser(stack.fakes),
     '/control/due-work': () => waitForDueWork(stack),
   };
   for (const [path, runAction] of Object.entries(actionsByPath)) {

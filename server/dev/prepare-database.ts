@@ -1,9 +1,9 @@
-import {migrateDatabase} from '../src/database/migrate-database.js';
 import {
   createDatabase,
   executeStatement,
   getDatabaseName,
 } from './dev-database.js';
+import {migrateDatabase} from './migrate-database.js';
 
 /** A problem of the developer's machine. Its message is one line that names the fix. */
 export class SetupError extends Error {}

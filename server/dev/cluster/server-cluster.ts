@@ -2,7 +2,6 @@ import {rm} from 'node:fs/promises';
 import path from 'node:path';
 
 import type {Config} from '../../src/config/config.js';
-import {migrateDatabase} from '../../src/database/migrate-database.js';
 import {connectFakes} from '../connect-fakes.js';
 import {
   type TemporaryDatabase,
@@ -10,6 +9,7 @@ import {
 } from '../dev-database.js';
 import {type RunningFakes, startFakes} from '../fakes/start-fakes.js';
 import {openHttpListener} from '../http-listener.js';
+import {migrateDatabase} from '../migrate-database.js';
 import {
   compileServer,
   createOutputDirectory,

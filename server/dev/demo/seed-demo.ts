@@ -133,7 +133,11 @@ export async function seedReturningUser(
   await waitForDueWork(stack);
 }
 
-async function seedNewUser({gmail, clock}: Fakes): Promise<void> {
+/** Creates a mailbox with a month of mail and no account. Does nothing a second time. */
+export async function seedNewUser({gmail, clock}: Fakes): Promise<void> {
+  if (gmail.findMailbox(NEW_USER.emailAddress)) {
+    return;
+  }
   const mailbox = gmail.createMailbox(NEW_USER);
   const emails = await deliverDemoEmails(
     mailbox,

@@ -1,7 +1,7 @@
 import type {TestProject} from 'vitest/node';
 
 import {createTemporaryDatabase} from '../../dev/dev-database.js';
-import {migrateDatabase} from '../../src/database/migrate-database.js';
+import {migrateDatabase} from '../../dev/migrate-database.js';
 
 declare module 'vitest' {
   interface ProvidedContext {
