@@ -10,7 +10,6 @@ import {
   BANK_MESSAGE,
   SIGN_IN_MESSAGE,
   createNowAccount,
-  getPushTitles,
   holdDailyMessage,
 } from './support.js';
 
@@ -69,7 +68,7 @@ describe('a Now message', () => {
       text: '🎈'.repeat(2000),
     });
 
-    expect(getPushTitles(account)).toEqual([`${'📬'.repeat(59)}…`]);
+    expect(account.getPushTitles()).toEqual([`${'📬'.repeat(59)}…`]);
   });
 
   it('never shows a sign-in code', async () => {
@@ -92,7 +91,7 @@ describe('a Now message', () => {
 
     await server.startApp();
 
-    expect(getPushTitles(account)).toEqual(['Now: 2 new emails']);
+    expect(account.getPushTitles()).toEqual(['Now: 2 new emails']);
   });
 
   it('sends no sender or subject to Expo while content is hidden', async () => {
@@ -112,7 +111,7 @@ describe('bundling', () => {
   it('pushes five messages individually, then a summary that grows', async () => {
     await deliverMessages(7);
 
-    expect(getPushTitles(account)).toEqual([
+    expect(account.getPushTitles()).toEqual([
       ...Array<string>(5).fill('Harbor Bank'),
       'Now: 6 new emails',
       'Now: 7 new emails',
@@ -125,7 +124,7 @@ describe('bundling', () => {
 
     await deliverMessages(1);
 
-    expect(getPushTitles(account).at(-1)).toBe('Harbor Bank');
+    expect(account.getPushTitles().at(-1)).toBe('Harbor Bank');
   });
 });
 
@@ -170,7 +169,9 @@ describe('quiet hours from 22:00 to 07:00', () => {
   it('still push a sign-in code', async () => {
     await account.deliverMessage(SIGN_IN_MESSAGE);
 
-    expect(getPushTitles(account)).toEqual(['Sign-in code from Northline Air']);
+    expect(account.getPushTitles()).toEqual([
+      'Sign-in code from Northline Air',
+    ]);
   });
 
   it('end with one summary', async () => {
@@ -181,7 +182,7 @@ describe('quiet hours from 22:00 to 07:00', () => {
     await server.advanceClockToTime('07:00');
     await server.advanceClock({minutes: 5});
 
-    expect(getPushTitles(account)).toEqual(['Now: 3 new emails']);
+    expect(account.getPushTitles()).toEqual(['Now: 3 new emails']);
   });
 
   it('end without a summary when the mail was read meanwhile', async () => {
@@ -190,7 +191,7 @@ describe('quiet hours from 22:00 to 07:00', () => {
 
     await server.advanceClockToTime('07:00');
 
-    expect(getPushTitles(account)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('end when they are turned off', async () => {
@@ -199,17 +200,17 @@ describe('quiet hours from 22:00 to 07:00', () => {
     await account.api.patch('/settings', {quietHoursEnabled: false});
     await server.advanceClock({seconds: 5});
 
-    expect(getPushTitles(account)).toEqual(['Now: 1 new email']);
+    expect(account.getPushTitles()).toEqual(['Now: 1 new email']);
   });
 
   it('defer a release push', async () => {
     await account.api.patch('/settings', {dailyReleaseTime: '23:00'});
     await holdDailyMessage(account);
     await server.advanceClockToTime('23:00');
-    expect(getPushTitles(account)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
 
     await server.advanceClockToTime('07:00');
 
-    expect(getPushTitles(account)).toEqual(['Daily: 1 new email']);
+    expect(account.getPushTitles()).toEqual(['Daily: 1 new email']);
   });
 });

@@ -10,12 +10,7 @@ import {
   startTestServer,
   waitUntil,
 } from '../support/index.js';
-import {
-  BANK_MESSAGE,
-  createNowAccount,
-  getPushTitles,
-  holdDailyMessage,
-} from './support.js';
+import {BANK_MESSAGE, createNowAccount, holdDailyMessage} from './support.js';
 
 let server: TestServer;
 let account: TestAccount;
@@ -44,7 +39,7 @@ describe('a failed push', () => {
 
     await account.deliverMessage(BANK_MESSAGE);
 
-    expect(getPushTitles(account)).toEqual(['Harbor Bank']);
+    expect(account.getPushTitles()).toEqual(['Harbor Bank']);
   });
 
   it('is retried after its job is gone', async () => {
@@ -62,7 +57,7 @@ describe('a failed push', () => {
     await server.advanceClock({minutes: 1});
 
     await waitUntil(() => account.getPushes().length > 0);
-    expect(getPushTitles(account)).toEqual(['Harbor Bank']);
+    expect(account.getPushTitles()).toEqual(['Harbor Bank']);
   });
 
   it('announces a release under one collapse key when the response is dropped', async () => {
@@ -148,6 +143,6 @@ describe('a receipt', () => {
     await server.advanceClock({minutes: 16});
     await server.advanceClock({minutes: 1});
 
-    expect(getPushTitles(account)).toEqual(['Harbor Bank', 'Harbor Bank']);
+    expect(account.getPushTitles()).toEqual(['Harbor Bank', 'Harbor Bank']);
   });
 });

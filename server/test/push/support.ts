@@ -29,7 +29,3 @@ export async function holdDailyMessage(account: TestAccount): Promise<void> {
   });
   await account.deliverMessage({from: 'news@letters.test'});
 }
-
-export function getPushTitles(account: TestAccount): string[] {
-  return account.getPushes().flatMap(push => push.title ?? []);
-}

@@ -170,7 +170,7 @@ describe('POST /rules/presets', () => {
   it('sends no notification for imported mail', async () => {
     await acceptPresets();
 
-    expect(account.getPushes().filter(push => push.title)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('leaves mail that the user moved', async () => {

@@ -7,7 +7,7 @@ import {
   type TestServer,
   startTestServer,
 } from '../support/index.js';
-import {countSentMessages, postSend, sendAndParse} from './send-helpers.js';
+import {countSentMessages, postSend, sendAndParse} from './support.js';
 
 const ALIAS_ADDRESS = 'sam@work.test';
 

@@ -7,7 +7,7 @@ import {
   type TestServer,
   startTestServer,
 } from '../support/index.js';
-import {countSentMessages, postSend} from './send-helpers.js';
+import {countSentMessages, postSend} from './support.js';
 
 const KEY = 'draft-1';
 const UNCONFIRMED_RESPONSE = {status: 409, body: {code: 'send_unconfirmed'}};

@@ -34,8 +34,6 @@ describe.each(storeSchema.options)('a subscription in store %s', storeName => {
   });
   afterAll(() => server.close());
 
-  const getPushTitles = () => account.getPushes().map(push => push.title);
-
   it('is extended by a renewal notification', async () => {
     purchase.periodEndMs = Date.parse('2040-01-01T00:00:00Z');
 
@@ -177,7 +175,7 @@ describe.each(storeSchema.options)('a subscription in store %s', storeName => {
     await server.advanceClock({days: 27});
     await server.advanceClock({days: 2});
 
-    expect(getPushTitles()).toEqual([
+    expect(account.getPushTitles()).toEqual([
       'Your subscription ends in 3 days',
       'Your subscription ends in 1 day',
     ]);
@@ -186,6 +184,6 @@ describe.each(storeSchema.options)('a subscription in store %s', storeName => {
   it('does not warn while it renews', async () => {
     await server.advanceClock({days: 29, hours: 1});
 
-    expect(getPushTitles()).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 });

@@ -22,8 +22,6 @@ beforeEach(async () => {
   account = await createTrialAccount(server);
 });
 
-const getPushTitles = () => account.getPushes().map(push => push.title);
-
 describe('the trial', () => {
   it('counts down from 30 days', async () => {
     await server.advanceClock({days: 18});
@@ -56,7 +54,7 @@ describe('the trial', () => {
     expect(await account.listMessages('now')).toMatchObject([
       {id, section: 'paused'},
     ]);
-    expect(getPushTitles()).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('releases on time the mail that was held before it ended', async () => {
@@ -88,7 +86,7 @@ describe('trial warnings', () => {
       await server.advanceClock({days});
     }
 
-    expect(getPushTitles()).toEqual([
+    expect(account.getPushTitles()).toEqual([
       'Your trial ends in 3 days',
       'Your trial ends in 1 day',
     ]);
@@ -98,7 +96,7 @@ describe('trial warnings', () => {
     await server.advanceClock({days: 29, hours: 12});
     await server.advanceClock({hours: 1});
 
-    expect(getPushTitles()).toEqual(['Your trial ends in 1 day']);
+    expect(account.getPushTitles()).toEqual(['Your trial ends in 1 day']);
   });
 
   it('expire at Expo when the trial ends', async () => {
@@ -112,7 +110,7 @@ describe('trial warnings', () => {
 
     await server.advanceClock({days: 28});
 
-    expect(getPushTitles()).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('wait until quiet hours end', async () => {
@@ -121,10 +119,10 @@ describe('trial warnings', () => {
       settings: {quietHoursEnabled: true},
     });
     await server.advanceClock({days: 27});
-    expect(getPushTitles()).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
 
     await server.advanceClockToTime('07:00');
 
-    expect(getPushTitles()).toEqual(['Your trial ends in 3 days']);
+    expect(account.getPushTitles()).toEqual(['Your trial ends in 3 days']);
   });
 });

@@ -32,11 +32,6 @@ export function listCalls(account: TestAccount, method: GmailMethodName) {
   return account.mailbox.calls.filter(call => call.method === method);
 }
 
-/** Silent pushes have no title and are left out. */
-export function listPushTitles(account: TestAccount): string[] {
-  return account.getPushes().flatMap(push => push.title ?? []);
-}
-
 export function listTriageLabelNames(account: TestAccount): string[] {
   return account.mailbox.labels
     .list()

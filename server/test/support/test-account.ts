@@ -140,4 +140,9 @@ export class TestAccount {
   getPushes(): ReceivedPush[] {
     return this.stack.fakes.expo.getPushes(this.pushToken);
   }
+
+  /** Omits silent pushes, which have no title. */
+  getPushTitles(): string[] {
+    return this.getPushes().flatMap(push => push.title ?? []);
+  }
 }

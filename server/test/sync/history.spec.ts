@@ -9,7 +9,6 @@ import {
   NOW_MAIL,
   createSortingAccount,
   listCalls,
-  listPushTitles,
   runBeforeHistoryRead,
 } from '../support/sorting-account.js';
 
@@ -29,11 +28,11 @@ describe('reading history', () => {
     await server.advanceClock({seconds: 45});
     account.mailbox.faults.inject({kind: 'notificationDropped'});
     await account.deliverMessage(NOW_MAIL);
-    expect(listPushTitles(account)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
 
     await server.advanceClock({seconds: 46});
 
-    expect(listPushTitles(account)).toEqual([NOW_MAIL.from]);
+    expect(account.getPushTitles()).toEqual([NOW_MAIL.from]);
   });
 
   it('follows a history page that holds only a page token', async () => {
@@ -52,7 +51,7 @@ describe('reading history', () => {
     await account.waitUntilIdle();
 
     expect(listCalls(account, 'messages.modify')).toHaveLength(1);
-    expect(listPushTitles(account)).toHaveLength(1);
+    expect(account.getPushTitles()).toHaveLength(1);
   });
 
   it.each(['rateLimited', 'quotaExceeded', 'serverError'] as const)(

@@ -9,7 +9,6 @@ import {
   DAILY_MAIL,
   NOW_MAIL,
   createSortingAccount,
-  listPushTitles,
 } from '../support/sorting-account.js';
 
 let server: TestServer;
@@ -52,7 +51,7 @@ describe('a refused Google token', () => {
     await revokeGrant();
     await account.sync();
 
-    expect(listPushTitles(account)).toHaveLength(1);
+    expect(account.getPushTitles()).toHaveLength(1);
   });
 
   it('makes message actions answer reconnect_required', async () => {

@@ -9,7 +9,6 @@ import {
   DAILY_MAIL,
   WEEKLY_MAIL,
   createSortingAccount,
-  listPushTitles,
 } from '../support/sorting-account.js';
 
 let server: TestServer;
@@ -55,7 +54,7 @@ describe('a scheduled release', () => {
 
     await server.advanceClockToTime('17:00');
 
-    expect(listPushTitles(account)).toEqual(['Daily: 2 new emails']);
+    expect(account.getPushTitles()).toEqual(['Daily: 2 new emails']);
   });
 
   it('sends no push when nothing is held', async () => {
@@ -76,7 +75,7 @@ describe('a scheduled release', () => {
 
     await server.advanceClock({seconds: 61});
 
-    expect(listPushTitles(account)).toHaveLength(1);
+    expect(account.getPushTitles()).toHaveLength(1);
   });
 
   it('skips mail that was archived while held', async () => {
@@ -97,7 +96,7 @@ describe('a scheduled release', () => {
     await server.startApp();
 
     expect(account.mailbox.getLabelNames(id)).toContain('INBOX');
-    expect(listPushTitles(account)).toHaveLength(1);
+    expect(account.getPushTitles()).toHaveLength(1);
   });
 });
 

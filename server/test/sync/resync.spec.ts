@@ -9,7 +9,6 @@ import {
   DAILY_MAIL,
   NOW_MAIL,
   createSortingAccount,
-  listPushTitles,
   runBeforeHistoryRead,
 } from '../support/sorting-account.js';
 
@@ -40,7 +39,7 @@ describe('a stale history cursor', () => {
       account.mailbox.deliverMessage({from: 'second@bank.test'}),
     );
 
-    expect(listPushTitles(account)).toEqual([
+    expect(account.getPushTitles()).toEqual([
       'first@bank.test',
       'second@bank.test',
     ]);

@@ -12,7 +12,6 @@ import {
   WEEKLY_MAIL,
   createSortingAccount,
   listCalls,
-  listPushTitles,
   listTriageLabelNames,
   runBeforeHistoryRead,
 } from '../support/sorting-account.js';
@@ -178,7 +177,7 @@ describe('sorting without an enabled rule', () => {
 
     await newAccount.deliverMessage(DAILY_MAIL);
 
-    expect(listPushTitles(newAccount)).toEqual([DAILY_MAIL.from]);
+    expect(newAccount.getPushTitles()).toEqual([DAILY_MAIL.from]);
   });
 });
 
@@ -191,7 +190,7 @@ describe('sorting after the trial', () => {
     expect(await account.listMessages('now')).toMatchObject([
       {intray: 'unsorted', section: 'paused'},
     ]);
-    expect(listPushTitles(account)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('still releases mail that was held during the trial', async () => {

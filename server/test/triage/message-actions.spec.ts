@@ -10,7 +10,6 @@ import {
   NOW_MAIL,
   createSortingAccount,
   listCalls,
-  listPushTitles,
   runBeforeHistoryRead,
 } from '../support/sorting-account.js';
 
@@ -68,7 +67,7 @@ describe('PATCH /messages/{id}', () => {
 
     await updateMessage(id, {intray: 'now'});
 
-    expect(listPushTitles(account)).toEqual([]);
+    expect(account.getPushTitles()).toEqual([]);
   });
 
   it('does not hold moved mail while sorting is off', async () => {
