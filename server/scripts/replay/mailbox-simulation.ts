@@ -7,17 +7,15 @@ import {
   type MessageFacts,
   evaluateRules,
 } from '../../src/rules/evaluate-rules.js';
-import {
-  containsSignInCode,
-  isAddressedOnlyTo,
-} from '../../src/rules/message-facts.js';
 import {normalizeText} from '../../src/rules/normalize-text.js';
+import {isAddressedOnlyTo} from '../../src/rules/own-addresses.js';
 import {buildPresets} from '../../src/rules/presets/preset-definitions.js';
 import {
   assignPositions,
   findInsertionIndex,
 } from '../../src/rules/rule-insertion.js';
 import type {RuleDraft} from '../../src/rules/rule.dto.js';
+import {containsSignInCode} from '../../src/rules/sign-in-code.js';
 import {buildSuggestions} from '../../src/suggestions/build-suggestions.js';
 import type {MessageUsage} from '../../src/usage/message-usage.js';
 import type {MailRecord, RecordedMailbox} from './read-mailboxes.js';

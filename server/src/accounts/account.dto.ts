@@ -8,7 +8,7 @@ import {settingsSchema} from '../settings/settings.dto.js';
 import {sortingStateSchema} from '../sorting/get-sorting-state.js';
 import type {SortingContext} from '../sorting/sorting-context.js';
 
-export const entitlementSchema = z
+const entitlementSchema = z
   .object({
     status: z.enum(['none', 'trial', 'active', 'expired']),
     endsAt: z.iso.datetime().nullable(),

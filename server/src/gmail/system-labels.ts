@@ -1,6 +1,7 @@
 export const INBOX = 'INBOX';
 export const UNREAD = 'UNREAD';
 export const SENT = 'SENT';
+export const DRAFT = 'DRAFT';
 export const TRASH = 'TRASH';
 export const SPAM = 'SPAM';
 

@@ -1,7 +1,7 @@
 import {differenceBy, uniqBy} from 'es-toolkit';
 
 import type {MailAddress} from '../gmail/gmail.types.js';
-import {isOwnAddress} from '../rules/message-facts.js';
+import {isOwnAddress} from '../rules/own-addresses.js';
 import type {ParsedMail} from './mime/parsed-mail.js';
 
 type AddressHeaders = Pick<ParsedMail, 'from' | 'replyTo' | 'to' | 'cc'>;

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {Account} from '../accounts/account.entity.js';
 import type {MessageMetadata} from '../gmail/gmail.types.js';
+import {SENT} from '../gmail/system-labels.js';
 import {messageSchema} from '../messages/message.dto.js';
 import {getReplyRecipients} from './get-reply-recipients.js';
 import type {ParsedMail} from './mime/parsed-mail.js';
@@ -117,7 +118,7 @@ export function mapEarlierMessage({
   return {
     id,
     from,
-    isFromUser: labelIds.includes('SENT'),
+    isFromUser: labelIds.includes(SENT),
     snippet,
     receivedAt: receivedAt.toISOString(),
   };

@@ -1,7 +1,7 @@
 import {Module} from '@nestjs/common';
 
 import {GmailModule} from '../gmail/gmail.module.js';
-import {MailLoader} from './mail-loader.service.js';
+import {MailLoader} from './mail-loader.js';
 import {ReadingController} from './reading.controller.js';
 import {ReadingService} from './reading.service.js';
 

@@ -4,8 +4,9 @@ import {takeWhile} from 'es-toolkit';
 import type {Account} from '../accounts/account.entity.js';
 import {ApiError} from '../common/api-error.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
+import {DRAFT, SPAM, TRASH} from '../gmail/system-labels.js';
 import {mapMessage} from '../messages/message.dto.js';
-import {MailLoader, rethrowAsDeleted} from './mail-loader.service.js';
+import {MailLoader, rethrowAsDeleted} from './mail-loader.js';
 import type {MailAttachment} from './mime/parsed-mail.js';
 import {
   type ConversationDto,
@@ -15,7 +16,7 @@ import {
   mapMessageContent,
 } from './reading.dto.js';
 
-const HIDDEN_LABEL_IDS = new Set(['DRAFT', 'SPAM', 'TRASH']);
+const HIDDEN_LABEL_IDS = new Set([DRAFT, SPAM, TRASH]);
 
 @Injectable()
 export class ReadingService {

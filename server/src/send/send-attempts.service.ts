@@ -9,6 +9,7 @@ import {
 } from '../common/durations.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import type {MessageReference} from '../gmail/gmail.types.js';
+import {SENT} from '../gmail/system-labels.js';
 import {Scheduler} from '../jobs/scheduler.service.js';
 import {SEND_ID_HEADER} from './compose-message.js';
 import {SendAttempt} from './send-attempt.entity.js';
@@ -84,7 +85,7 @@ export class SendAttemptsService implements OnModuleInit {
       return attempt.sentMessage;
     }
     const recentMessages = await gmail.listAllMessages({
-      labelIds: ['SENT'],
+      labelIds: [SENT],
       includeSpamTrash: true,
       receivedAfter: addMilliseconds(attempt.startedAt, -MAX_CLOCK_SKEW_MS),
     });

@@ -14,7 +14,7 @@ import {
   type MessageUsage,
   createMessageUsageQuery,
 } from '../usage/message-usage.js';
-import {AnalysisClient} from './analysis/analysis.client.js';
+import {AnalysisClient} from './analysis/analysis-client.js';
 import {applyAnalysis} from './analysis/apply-analysis.js';
 import {
   SUPPRESSION_MS,

@@ -1,8 +1,8 @@
 import {Module} from '@nestjs/common';
 
 import {RulesModule} from '../rules/rules.module.js';
-import {AnalysisClient} from './analysis/analysis.client.js';
-import {NightlySuggestionsWorker} from './nightly-suggestions.worker.js';
+import {AnalysisClient} from './analysis/analysis-client.js';
+import {NightlySuggestionsService} from './nightly-suggestions.service.js';
 import {SuggestionRefreshService} from './suggestion-refresh.service.js';
 import {SuggestionsController} from './suggestions.controller.js';
 import {SuggestionsService} from './suggestions.service.js';
@@ -12,7 +12,7 @@ import {SuggestionsService} from './suggestions.service.js';
   controllers: [SuggestionsController],
   providers: [
     AnalysisClient,
-    NightlySuggestionsWorker,
+    NightlySuggestionsService,
     SuggestionRefreshService,
     SuggestionsService,
   ],

@@ -4,10 +4,10 @@ import {Any, DataSource, type EntityManager} from 'typeorm';
 import type {Account} from '../accounts/account.entity.js';
 import {assertConnected} from '../accounts/assert-connected.js';
 import {lockAccount} from '../accounts/lock-account.js';
-import {ApiError} from '../common/api-error.js';
 import {Clock} from '../config/clock.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
 import type {ScheduledIntray} from '../messages/intray.js';
+import {createMessageNotFoundError} from '../messages/message-errors.js';
 import {type MessageDto, mapMessage} from '../messages/message.dto.js';
 import {Message} from '../messages/message.entity.js';
 import type {SortingContext} from '../sorting/sorting-context.js';
@@ -48,11 +48,7 @@ export class MessageActionsService {
       idempotencyKey,
     );
     if (!items[0]) {
-      throw new ApiError(
-        404,
-        'message_not_found',
-        `Message ${id} does not exist`,
-      );
+      throw createMessageNotFoundError(id);
     }
     return items[0];
   }

@@ -13,7 +13,7 @@ import type {MessageUsage} from '../../usage/message-usage.js';
 import type {SuggestionDraft} from '../build-suggestions.js';
 import {isCorrespondence} from '../find-evidence.js';
 import {isSenderRule} from '../is-sender-rule.js';
-import type {SenderAnalysis} from './analysis.client.js';
+import type {SenderAnalysis} from './analysis-client.js';
 
 const reasonSchema = z.string().overwrite(sanitizeLine).min(1).max(200);
 

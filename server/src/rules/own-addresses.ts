@@ -1,8 +1,6 @@
 import {GMAIL_DOMAINS, getAddressDomain} from './mail-domains.js';
 import {normalizeText} from './normalize-text.js';
 
-export {containsSignInCode} from './sign-in-code.js';
-
 /** True when `address` delivers to one of `ownAddresses`. */
 export function isOwnAddress(
   address: string,

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {isAddressedOnlyTo, isOwnAddress} from './message-facts.js';
+import {isAddressedOnlyTo, isOwnAddress} from './own-addresses.js';
 
 const OWN_ADDRESSES = ['sam.carter@gmail.com', 'sam.c@work.test'];
 

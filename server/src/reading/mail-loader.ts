@@ -7,6 +7,7 @@ import {ApiError} from '../common/api-error.js';
 import {SECOND_MS} from '../common/durations.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import {isGmailError} from '../gmail/gmail-error.js';
+import {createMessageNotFoundError} from '../messages/message-errors.js';
 import {Message} from '../messages/message.entity.js';
 import {PARSER_MODULE_PATH, parseMail} from './mime/parse-mail.js';
 import type {ParsedMail} from './mime/parsed-mail.js';
@@ -53,11 +54,7 @@ export class MailLoader implements OnApplicationShutdown {
       id,
     });
     if (!message) {
-      throw new ApiError(
-        404,
-        'message_not_found',
-        `Message ${id} does not exist`,
-      );
+      throw createMessageNotFoundError(id);
     }
     return message;
   }

@@ -17,7 +17,7 @@ const SUGGESTIONS_QUEUE: Queue = {
 
 /** Refreshes each account's suggestions once a night, in the account's timezone. */
 @Injectable()
-export class NightlySuggestionsWorker implements OnModuleInit {
+export class NightlySuggestionsService implements OnModuleInit {
   constructor(
     private readonly refreshService: SuggestionRefreshService,
     private readonly scheduler: Scheduler,
