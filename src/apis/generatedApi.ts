@@ -912,6 +912,8 @@ export type RuleCreation = {
   enabled?: boolean;
   /** Repeating an id replaces that rule, so a request can be retried. */
   id?: string;
+  /** The index at which to insert the rule. By default, `origin` decides. */
+  position?: number;
   origin?: RuleOrigin;
   /** The moved message from which a correction was made. */
   correctedMessageId?: string;
