@@ -1,4 +1,5 @@
-import {generatedApi} from './generatedApi';
+import {type SettingsChanges, generatedApi} from './generatedApi';
+import {UNTRACKED} from './requests';
 
 export const accountApi = generatedApi.enhanceEndpoints({
   addTagTypes: ['Account', 'Settings'],
@@ -11,6 +12,9 @@ export const accountApi = generatedApi.enhanceEndpoints({
     updateSettings: {invalidatesTags: ['Settings']},
   },
 });
+
+export const saveSettings = (settingsChanges: SettingsChanges) =>
+  accountApi.endpoints.updateSettings.initiate({settingsChanges}, UNTRACKED);
 
 export const {
   useCompleteSetupMutation,

@@ -1,13 +1,10 @@
 import type {FetchBaseQueryError} from '@reduxjs/toolkit/query';
 
-import {
-  type IdPage,
-  UNCACHED,
-  fetchMessagePage,
-} from 'src/redux/mail/loadThunks';
+import {type IdPage, fetchMessagePage} from 'src/redux/mail/loadThunks';
 import type {AppDispatch} from 'src/redux/store';
 
 import {generatedApi} from './generatedApi';
+import {UNCACHED} from './requests';
 
 export type MessageQuery =
   {held: true} | {query: string} | {gmailQuery: string};

@@ -1,4 +1,5 @@
 import {getErrorCode, getErrorStatus} from 'src/apis/apiErrors';
+import {UNTRACKED} from 'src/apis/requests';
 import {subscriptionApi} from 'src/apis/subscriptionApi';
 import type {PurchaseFailure, StorePurchase} from 'src/services/billing';
 
@@ -33,7 +34,7 @@ export const submitPurchase =
     const {data: subscription, error} = await dispatch(
       subscriptionApi.endpoints.verifyPurchase.initiate(
         {purchaseReceipt},
-        {track: false},
+        UNTRACKED,
       ),
     );
     if (error) return mapVerificationError(error);

@@ -1,5 +1,8 @@
+import {noop} from 'es-toolkit';
+
 import {accountApi} from 'src/apis/accountApi';
 import type {Account} from 'src/apis/generatedApi';
+import {UNCACHED, UNTRACKED, runQuery} from 'src/apis/requests';
 import {requestAuthorization} from 'src/helpers/authorization';
 import {readProtectedData} from 'src/helpers/storage';
 
@@ -35,7 +38,7 @@ export const connectGmail =
       expectedAccountId: expectedAccount?.id,
     };
     const {sessionToken, accountId} = await dispatch(
-      signIn.initiate({signInRequest}, {track: false}),
+      signIn.initiate({signInRequest}, UNTRACKED),
     ).unwrap();
 
     // An expired session leaves its data behind, which another account must not inherit.
@@ -45,8 +48,9 @@ export const connectGmail =
 
     await services.secureStorage.setItem('sessionToken', sessionToken);
     dispatch(sessionStarted(sessionToken));
-    await dispatch(
-      getAccount.initiate(undefined, {forceRefetch: true, subscribe: false}),
+    // The next screen requests the account again if this fails.
+    await dispatch(runQuery(getAccount.initiate(undefined, UNCACHED))).catch(
+      noop,
     );
     return 'connected';
   };

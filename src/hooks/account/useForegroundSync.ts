@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import {accountApi} from 'src/apis/accountApi';
+import {UNTRACKED} from 'src/apis/requests';
 import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
 import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
 
@@ -12,7 +13,7 @@ export const useForegroundSync = () => {
   useEffect(() => {
     if (isActiveAndOnline) {
       void dispatch(
-        accountApi.endpoints.syncAccount.initiate(undefined, {track: false}),
+        accountApi.endpoints.syncAccount.initiate(undefined, UNTRACKED),
       );
     }
   }, [dispatch, isActiveAndOnline]);

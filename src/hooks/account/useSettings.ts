@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 
-import {accountApi} from 'src/apis/accountApi';
+import {saveSettings} from 'src/apis/accountApi';
 import {getErrorMessage} from 'src/apis/apiErrors';
 import type {SettingsChanges} from 'src/apis/generatedApi';
 import {useToast} from 'src/contexts/ToastProvider';
@@ -15,12 +15,7 @@ export const useSettings = () => {
 
   const updateSettings = useCallback(
     async (changes: SettingsChanges) => {
-      const {error} = await dispatch(
-        accountApi.endpoints.updateSettings.initiate(
-          {settingsChanges: changes},
-          {track: false},
-        ),
-      );
+      const {error} = await dispatch(saveSettings(changes));
       if (error) {
         showToast({message: `Not saved. ${getErrorMessage(error)}`});
       }

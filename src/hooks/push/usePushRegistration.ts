@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {accountApi} from 'src/apis/accountApi';
+import {saveSettings} from 'src/apis/accountApi';
 import {useDeviceServices} from 'src/contexts/DeviceServicesContext';
 import {selectSavedSettings} from 'src/redux/accountSlice';
 import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
@@ -41,12 +41,7 @@ export const usePushRegistration = () => {
       pushToken !== undefined &&
       pushToken !== savedToken
     ) {
-      void dispatch(
-        accountApi.endpoints.updateSettings.initiate(
-          {settingsChanges: {pushToken}},
-          {track: false},
-        ),
-      );
+      void dispatch(saveSettings({pushToken}));
     }
   }, [dispatch, isActiveAndOnline, pushToken, savedToken]);
 };

@@ -1,5 +1,6 @@
 import {getErrorMessage} from 'src/apis/apiErrors';
 import type {Rule} from 'src/apis/generatedApi';
+import {UNCACHED, UNTRACKED, runQuery} from 'src/apis/requests';
 import {rulesApi} from 'src/apis/rulesApi';
 import {useDialog} from 'src/contexts/DialogProvider';
 import {useToast} from 'src/contexts/ToastProvider';
@@ -18,7 +19,7 @@ export const useHeldMailOffer = () => {
 
   const moveHeldMail = async (rule: Rule) => {
     const {error} = await dispatch(
-      moveHeldMatches.initiate({id: rule.id}, {track: false}),
+      moveHeldMatches.initiate({id: rule.id}, UNTRACKED),
     );
     if (error) {
       showToast({
@@ -32,16 +33,13 @@ export const useHeldMailOffer = () => {
   };
 
   const offerToMoveHeldMail = async (rule: Rule) => {
-    const {data, isSuccess} = await dispatch(
-      countHeldMatches.initiate(
-        {id: rule.id},
-        {forceRefetch: true, subscribe: false},
-      ),
-    );
-    if (!isSuccess || data.messageCount === 0) return;
+    const {messageCount} = await dispatch(
+      runQuery(countHeldMatches.initiate({id: rule.id}, UNCACHED)),
+    ).catch(() => ({messageCount: 0}));
+    if (messageCount === 0) return;
     const isConfirmed = await requestConfirmation({
       title: 'Apply to waiting mail?',
-      message: `“${rule.name}” is saved. It also matches ${formatCount(data.messageCount, 'email')} still waiting for a release.`,
+      message: `“${rule.name}” is saved. It also matches ${formatCount(messageCount, 'email')} still waiting for a release.`,
       confirmLabel: `Move to ${INTRAY_NAMES[rule.targetIntray]}`,
       cancelLabel: 'Only new mail',
     });

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 
-import {accountApi} from 'src/apis/accountApi';
+import {saveSettings} from 'src/apis/accountApi';
 import {useDeviceServices} from 'src/contexts/DeviceServicesContext';
 import {selectSavedSettings} from 'src/redux/accountSlice';
 import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
@@ -18,12 +18,7 @@ export const useTimezoneSync = () => {
   useEffect(() => {
     const timezone = locale.getTimezone();
     if (isActiveAndOnline && timezone !== savedTimezone) {
-      void dispatch(
-        accountApi.endpoints.updateSettings.initiate(
-          {settingsChanges: {timezone}},
-          {track: false},
-        ),
-      );
+      void dispatch(saveSettings({timezone}));
     }
   }, [dispatch, isActiveAndOnline, locale, savedTimezone]);
 };

@@ -6,10 +6,10 @@ import {
   type MessageDetail,
   generatedApi,
 } from 'src/apis/generatedApi';
+import {UNCACHED, runQuery} from 'src/apis/requests';
 import {readJsonItem} from 'src/helpers/storage';
 import {messagesReceived, selectCacheRevision} from 'src/redux/mail/cacheSlice';
 import {selectMessage} from 'src/redux/mail/selectors';
-import {selectSessionToken} from 'src/redux/sessionSlice';
 import type {AppThunk} from 'src/redux/store';
 
 const extractRow = (detail: MessageDetail): Message =>
@@ -30,21 +30,15 @@ const extractRow = (detail: MessageDetail): Message =>
 export const downloadBody =
   (id: string): AppThunk<Promise<MessageDetail>> =>
   async (dispatch, getState, {services}) => {
-    const sessionToken = selectSessionToken(getState());
     const revision = selectCacheRevision(getState());
     const detail = await dispatch(
-      generatedApi.endpoints.getMessage.initiate(
-        {id},
-        {subscribe: false, forceRefetch: true},
-      ),
-    ).unwrap();
-    if (sessionToken === selectSessionToken(getState())) {
-      dispatch(messagesReceived({messages: [extractRow(detail)], revision}));
-      // A full disk must not prevent reading the message now.
-      await services.bodyStorage
-        .setItem(id, JSON.stringify(detail))
-        .catch(() => undefined);
-    }
+      runQuery(generatedApi.endpoints.getMessage.initiate({id}, UNCACHED)),
+    );
+    dispatch(messagesReceived({messages: [extractRow(detail)], revision}));
+    // A full disk must not prevent reading the message now.
+    await services.bodyStorage
+      .setItem(id, JSON.stringify(detail))
+      .catch(() => undefined);
     return detail;
   };
 

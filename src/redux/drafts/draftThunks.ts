@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import {isMissingMessageCode, readingApi} from 'src/apis/readingApi';
+import {UNCACHED, runQuery} from 'src/apis/requests';
 import {actionCancelled} from 'src/redux/mail/queueSlice';
 import {queueSend} from 'src/redux/mail/queueThunks';
 import type {AppThunk} from 'src/redux/store';
@@ -55,10 +56,11 @@ export const discardDraft =
 export const refreshSendStatus =
   ({id: draftId, idempotencyKey}: Draft): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const options = {subscribe: false, forceRefetch: true};
     const {status} = await dispatch(
-      readingApi.endpoints.getSendStatus.initiate({idempotencyKey}, options),
-    ).unwrap();
+      runQuery(
+        readingApi.endpoints.getSendStatus.initiate({idempotencyKey}, UNCACHED),
+      ),
+    );
     if (selectDraft(getState(), draftId)?.status !== 'unconfirmed') {
       return;
     }

@@ -27,7 +27,7 @@ const PATCHED_FIELDS: Record<UpdateCommand['kind'], (keyof Message)[]> = {
   ],
 };
 
-const describeChange = (
+const predictChange = (
   change: MessageChange,
   heldUntil: string | null,
 ): Pick<UpdateCommand, 'kind' | 'patch'> => {
@@ -66,7 +66,7 @@ export const createUpdateCommands = ({
     'archived' in change ? {id, version: getMessage(id)?.version} : {id},
   );
   return chunk(references, MAX_BATCH_SIZE).map(messages => ({
-    ...describeChange(change, heldUntil),
+    ...predictChange(change, heldUntil),
     payload: {messages, changes: change},
   }));
 };

@@ -1,9 +1,9 @@
 import {shallowEqual} from 'react-redux';
 
 import {type Intray, type Message, generatedApi} from 'src/apis/generatedApi';
+import {type Query, UNCACHED, runQuery} from 'src/apis/requests';
 import {hasSameItems} from 'src/helpers/arrays';
 import {listIds} from 'src/helpers/messages';
-import {selectSessionToken} from 'src/redux/sessionSlice';
 import type {AppThunk} from 'src/redux/store';
 import {INTRAYS} from 'src/theme/intrays';
 
@@ -27,29 +27,9 @@ import {
 
 export type IdPage = {ids: string[]; nextCursor: string | null};
 
-/** The result of an endpoint's `initiate`. */
-type Query<Data> = AppThunk<{
-  unwrap: () => Promise<Data>;
-  unsubscribe: () => void;
-}>;
-
 const PAGE_SIZE = 100;
 
-export const UNCACHED = {forceRefetch: true};
-
 const {listIntrays, listMessages} = generatedApi.endpoints;
-
-const runQuery =
-  <Data>(query: Query<Data>): AppThunk<Promise<Data>> =>
-  async (dispatch, getState) => {
-    const sessionToken = selectSessionToken(getState());
-    const request = dispatch(query);
-    const data = await request.unwrap().finally(request.unsubscribe);
-    if (selectSessionToken(getState()) !== sessionToken) {
-      throw new Error('The session ended before the response arrived.');
-    }
-    return data;
-  };
 
 /** Runs `query` and stores the messages of its response in the cache. */
 export const fetchMessagePage =

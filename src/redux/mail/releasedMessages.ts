@@ -3,6 +3,7 @@ import {
   type ScheduledIntray,
   generatedApi,
 } from 'src/apis/generatedApi';
+import {UNCACHED} from 'src/apis/requests';
 import {
   compareNewestFirst,
   isHeld,
@@ -13,7 +14,7 @@ import {selectIsOnline} from 'src/redux/connectionSlice';
 import type {AppThunk} from 'src/redux/store';
 
 import {selectCachedList} from './cacheSlice';
-import {UNCACHED, fetchMessagePage} from './loadThunks';
+import {fetchMessagePage} from './loadThunks';
 import {selectIntrayMessages, selectMessages} from './selectors';
 
 const {listReleasedMessages} = generatedApi.endpoints;

@@ -1,5 +1,6 @@
 import {getErrorCode, getErrorStatus} from 'src/apis/apiErrors';
 import {type Message, generatedApi} from 'src/apis/generatedApi';
+import {UNTRACKED} from 'src/apis/requests';
 import {buildSendRequest} from 'src/helpers/drafts';
 import {selectDraft} from 'src/redux/drafts/draftsSlice';
 import type {AppThunk} from 'src/redux/store';
@@ -24,8 +25,6 @@ const MAX_ATTEMPTS = 5;
 
 /** These errors refuse the account, not the action, which is replayed after sign-in. */
 const ACCOUNT_ERROR_CODES = ['unauthorized', 'reconnect_required'];
-
-const UNTRACKED = {track: false};
 
 const {endpoints} = generatedApi;
 

@@ -1,4 +1,5 @@
 import {type Message, generatedApi} from 'src/apis/generatedApi';
+import {UNCACHED, runQuery} from 'src/apis/requests';
 import {isListedIn, listIds} from 'src/helpers/messages';
 import {getAnnouncedMessageIds} from 'src/helpers/pushData';
 import {selectMessage} from 'src/redux/mail/selectors';
@@ -53,13 +54,12 @@ export const reconcileNotificationsWithServer =
     const notifications = await listMailNotifications(push);
     if (notifications.length === 0) return;
 
-    const {data: page, isSuccess} = await dispatch(
-      generatedApi.endpoints.listMessages.initiate(
-        {intray: 'now', limit: MAX_PAGE_SIZE},
-        {forceRefetch: true, subscribe: false},
-      ),
+    const query = generatedApi.endpoints.listMessages.initiate(
+      {intray: 'now', limit: MAX_PAGE_SIZE},
+      UNCACHED,
     );
-    if (isSuccess) {
+    const page = await dispatch(runQuery(query)).catch(() => undefined);
+    if (page) {
       const unreadIds = listIds(page.items.filter(isUnreadInNow));
       await dismissCleared(push, notifications, id => !unreadIds.includes(id));
     }
