@@ -3,6 +3,7 @@ import {Session} from '../auth/session.entity.js';
 import {ImportItem} from '../import/import-item.entity.js';
 import {ImportState} from '../import/import-state.entity.js';
 import {Message} from '../messages/message.entity.js';
+import {SearchEntry} from '../messages/search-entry.entity.js';
 import {PushEntry} from '../push/push-entry.entity.js';
 import {Rule} from '../rules/rule.entity.js';
 import {SendAttempt} from '../send/send-attempt.entity.js';
@@ -31,6 +32,7 @@ export const ENTITIES = [
   ProcessedAction,
   PushEntry,
   Rule,
+  SearchEntry,
   SendAttempt,
   SentMessage,
   Session,

@@ -104,7 +104,6 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "fromAddress" text NOT NULL,
                 "subject" text NOT NULL,
                 "snippet" text NOT NULL,
-                "searchText" text NOT NULL,
                 "receivedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "imported" boolean NOT NULL,
                 "receivedLabelIds" text array NOT NULL,
@@ -163,6 +162,15 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             CREATE INDEX "message_list_index" ON "message" ("accountId", "intray", "receivedAt", "id")
             WHERE NOT archived
                 AND NOT trashed
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "search_entry" (
+                "accountId" uuid NOT NULL,
+                "messageId" text NOT NULL,
+                "receivedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "text" text COLLATE "C" NOT NULL,
+                CONSTRAINT "PK_8e1be791fbcb3dca715596f9fd2" PRIMARY KEY ("accountId", "messageId")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "push_entry" (
@@ -434,6 +442,10 @@ export class CreateSchema1799600000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_8ea758e9411d29efc893bc3b8e2" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "search_entry"
+            ADD CONSTRAINT "FK_8e1be791fbcb3dca715596f9fd2" FOREIGN KEY ("accountId", "messageId") REFERENCES "message"("accountId", "id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "push_entry"
             ADD CONSTRAINT "FK_a82cabf001b8ebe56b7bd6984e2" FOREIGN KEY ("accountId") REFERENCES "account"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -533,6 +545,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "push_entry" DROP CONSTRAINT "FK_a82cabf001b8ebe56b7bd6984e2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "search_entry" DROP CONSTRAINT "FK_8e1be791fbcb3dca715596f9fd2"
         `);
     await queryRunner.query(`
             ALTER TABLE "message" DROP CONSTRAINT "FK_8ea758e9411d29efc893bc3b8e2"
@@ -668,6 +683,9 @@ export class CreateSchema1799600000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "push_entry"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "search_entry"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."message_list_index"

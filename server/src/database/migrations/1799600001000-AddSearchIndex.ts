@@ -9,15 +9,15 @@ export class AddSearchIndex1799600001000 implements MigrationInterface {
     await queryRunner.query('CREATE EXTENSION IF NOT EXISTS pg_trgm');
     await queryRunner.query('CREATE EXTENSION IF NOT EXISTS btree_gin');
     await queryRunner.query(
-      'CREATE INDEX "message_search_index" ON "message" USING gin ("accountId", "searchText" gin_trgm_ops)',
+      'CREATE INDEX "search_entry_trigram_index" ON "search_entry" USING gin ("accountId", "text" gin_trgm_ops)',
     );
     await queryRunner.query(
-      'CREATE INDEX "message_search_characters_index" ON "message" USING gin ("accountId", string_to_array("searchText", NULL))',
+      'CREATE INDEX "search_entry_character_index" ON "search_entry" USING gin ("accountId", string_to_array("text", NULL))',
     );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP INDEX "message_search_characters_index"');
-    await queryRunner.query('DROP INDEX "message_search_index"');
+    await queryRunner.query('DROP INDEX "search_entry_character_index"');
+    await queryRunner.query('DROP INDEX "search_entry_trigram_index"');
   }
 }
