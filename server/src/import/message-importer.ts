@@ -5,13 +5,13 @@ import {DataSource, type EntityManager, In} from 'typeorm';
 
 import {Account} from '../accounts/account.entity.js';
 import {lockAccount} from '../accounts/lock-account.js';
-import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import {isGmailError} from '../gmail/gmail-error.js';
 import type {MessageMetadata} from '../gmail/gmail.types.js';
 import {INBOX, SENT, SPAM, TRASH} from '../gmail/system-labels.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
+import {insertMessages} from '../messages/insert-messages.js';
 import {Message} from '../messages/message.entity.js';
 import {SentMailService} from '../sent-mail/sent-mail.service.js';
 import {createMessageRow} from '../sorting/create-message-row.js';
@@ -126,7 +126,7 @@ export class MessageImporter {
         !row.archived && row.receivedAt < getImportPeriodStart(account);
       return row;
     });
-    await insertIgnoringConflicts(manager, Message, rows);
+    await insertMessages(manager, rows);
   }
 }
 

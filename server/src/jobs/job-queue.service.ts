@@ -120,15 +120,19 @@ export class JobQueue
     payload: JobPayload,
     {manager, priority = 0}: EnqueueOptions = {},
   ): Promise<void> {
-    const options = {db: adaptTransaction(manager), priority};
+    const options = {
+      db: adaptTransaction(manager),
+      priority,
+      singletonKey: payload.accountId,
+    };
+    // `send` takes one statement, and adds nothing when a job is already waiting.
+    let isEnqueued =
+      (await this.boss.send(queue.name, payload, options)) !== null;
     // `upsert` locks the waiting job until the commit. It returns no job when a
     // worker took that job first, and that run would not see this transaction.
-    let jobIds: string[] = [];
-    while (jobIds.length === 0) {
-      ({jobs: jobIds} = await this.boss.upsert(queue.name, payload, {
-        ...options,
-        singletonKey: payload.accountId,
-      }));
+    while (!isEnqueued) {
+      const {jobs} = await this.boss.upsert(queue.name, payload, options);
+      isEnqueued = jobs.length > 0;
     }
     await this.notifyWorkers(queue.name, options.db);
   }

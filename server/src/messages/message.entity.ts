@@ -23,8 +23,6 @@ import {type MessageIntray, messageIntraySchema} from './intray.js';
 @Index('message_count_index', ['accountId', 'intray', 'unread', 'heldUntil'], {
   where: 'NOT archived AND NOT trashed AND NOT unlisted',
 })
-@Index('message_search_index', {synchronize: false})
-@Index('message_search_characters_index', {synchronize: false})
 @Index('message_retention_index', ['receivedAt'], {where: 'archived'})
 export class Message {
   @PrimaryColumn('uuid')
@@ -49,10 +47,6 @@ export class Message {
 
   @Column('text')
   snippet: string;
-
-  /** Sender, subject and snippet after `normalizeSearchText`. */
-  @Column('text', {select: false})
-  searchText: string;
 
   @Column('timestamptz')
   receivedAt: Date;

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
-import {DataSource, IsNull, Not} from 'typeorm';
+import {DataSource, IsNull, Not, type SelectQueryBuilder} from 'typeorm';
 
+import {findMatchingMessages} from './find-matching-messages.js';
 import {type ListCursor, formatCursor, parseCursor} from './list-cursor.js';
 import {
   LISTED_MESSAGE,
@@ -10,7 +11,6 @@ import {
 import type {MessageListQuery, MessagePageDto} from './message-list.dto.js';
 import {mapMessage} from './message.dto.js';
 import {Message} from './message.entity.js';
-import {createSearchCondition} from './search-condition.js';
 
 function createFilter(
   accountId: string,
@@ -18,7 +18,7 @@ function createFilter(
 ): MessageCondition {
   return {
     accountId,
-    ...(query ? createSearchCondition(query) : LISTED_MESSAGE),
+    ...(query ? {trashed: false} : LISTED_MESSAGE),
     ...(held !== undefined && {heldUntil: held ? Not(IsNull()) : IsNull()}),
   };
 }
@@ -32,7 +32,7 @@ export class MessagesService {
     accountId: string,
     request: MessageListQuery,
   ): Promise<MessagePageDto> {
-    const {intray, limit} = request;
+    const {intray, query, limit} = request;
     const cursor = request.cursor ? parseCursor(request.cursor) : undefined;
     const filter = createFilter(accountId, request);
     const sections = intray ? getSections(intray) : [{}];
@@ -44,12 +44,15 @@ export class MessagesService {
       .drop(cursor?.sectionIndex ?? 0)) {
       const sectionCursor =
         sectionIndex === cursor?.sectionIndex ? cursor : undefined;
-      const messages = await this.findNewestMessages(
+      const candidates = this.createSectionQuery(
         filter,
         section,
         sectionCursor,
-        limit + 1 - rows.length,
       );
+      const rowCount = limit + 1 - rows.length;
+      const messages = await (query
+        ? findMatchingMessages(candidates, {accountId, query, rowCount})
+        : candidates.limit(rowCount).getMany());
       rows.push(
         ...messages.map(message => Object.assign(message, {sectionIndex})),
       );
@@ -65,24 +68,22 @@ export class MessagesService {
     };
   }
 
-  private findNewestMessages(
+  private createSectionQuery(
     filter: MessageCondition,
     section: MessageCondition,
     cursor: ListCursor | undefined,
-    rowCount: number,
-  ): Promise<Message[]> {
+  ): SelectQueryBuilder<Message> {
     const query = this.dataSource
       .createQueryBuilder(Message, 'message')
       .where(filter)
       .andWhere(section)
-      .orderBy({'message.receivedAt': 'DESC', 'message.id': 'DESC'})
-      .limit(rowCount);
+      .orderBy({'message.receivedAt': 'DESC', 'message.id': 'DESC'});
     if (cursor) {
       query.andWhere(
         '(message.receivedAt, message.id) < (:receivedAt, :id)',
         cursor,
       );
     }
-    return query.getMany();
+    return query;
   }
 }

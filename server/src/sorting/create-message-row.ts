@@ -1,7 +1,6 @@
 import type {MessageMetadata} from '../gmail/gmail.types.js';
 import {INBOX, UNREAD, isTrashOrSpam} from '../gmail/system-labels.js';
 import type {Message} from '../messages/message.entity.js';
-import {normalizeSearchText} from '../messages/normalize-search-text.js';
 import {isAddressedOnlyTo} from '../rules/own-addresses.js';
 import {containsSignInCode} from '../rules/sign-in-code.js';
 import type {SentMailFacts} from '../sent-mail/sent-mail.service.js';
@@ -42,9 +41,6 @@ export function createMessageRow(
     threadId,
     fromName: from.name,
     snippet,
-    searchText: normalizeSearchText(
-      `${from.name} ${from.address} ${subject} ${snippet}`,
-    ),
     receivedAt,
     imported: true,
     sortedOnArrival: false,

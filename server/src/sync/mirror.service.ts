@@ -11,6 +11,7 @@ import {computeLabelModification} from '../triage/compute-label-modification.js'
 import type {MessageUpdate} from '../triage/message-transitions.js';
 import {
   enqueueLabelChanges,
+  hasStateChanged,
   saveMessageStates,
 } from '../triage/save-messages.js';
 import {recordUsageEvents} from '../usage/record-usage-events.js';
@@ -131,7 +132,11 @@ export class MirrorService {
     updates: MessageUpdate[],
   ): Promise<void> {
     const messages = updates.map(update => update.after);
-    await saveMessageStates(manager, messages);
+    // Most updates are our own writes, which are stored already.
+    await saveMessageStates(
+      manager,
+      updates.filter(hasStateChanged).map(update => update.after),
+    );
     await recordUsageEvents(manager, updates, {
       now,
       isBulkRead: isBulkRead(updates),

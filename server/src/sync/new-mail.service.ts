@@ -2,9 +2,9 @@ import {Injectable} from '@nestjs/common';
 import {partition, sortBy} from 'es-toolkit';
 import {Any, type EntityManager} from 'typeorm';
 
-import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import {INBOX, SENT} from '../gmail/system-labels.js';
 import {incrementAvoidedCount} from '../insights/increment-avoided-count.js';
+import {insertMessages} from '../messages/insert-messages.js';
 import {Message} from '../messages/message.entity.js';
 import {PushService} from '../push/push.service.js';
 import {SentMailService} from '../sent-mail/sent-mail.service.js';
@@ -111,7 +111,7 @@ export class NewMailService {
     const sortedRows = arrivals.map(message =>
       sortArrival(createRow(message), context),
     );
-    await insertIgnoringConflicts(manager, Message, [
+    await insertMessages(manager, [
       ...sortedRows,
       ...restoredMessages.map(createRow),
     ]);

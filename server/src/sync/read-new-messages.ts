@@ -33,10 +33,12 @@ export async function readNewMessages(
   run: SyncRun,
   changes: MailboxChange[],
 ): Promise<ReadResults> {
-  const dueReads = await run.reader.findBy(PendingRead, {
-    accountId: run.account.id,
-    retryAt: LessThanOrEqual(run.startedAt),
-  });
+  const dueReads = run.pendingWork.hasPendingReads
+    ? await run.reader.findBy(PendingRead, {
+        accountId: run.account.id,
+        retryAt: LessThanOrEqual(run.startedAt),
+      })
+    : [];
   const reads = await excludeKnownMessages(
     run,
     collectReads(run, dueReads, changes),

@@ -19,11 +19,11 @@ export class ReleasesService {
   ) {}
 
   async releaseDueMessages(run: SyncRun): Promise<void> {
-    const accountId = run.account.id;
-    const isDue = {heldUntil: LessThanOrEqual(this.clock.now())};
-    if (!(await run.reader.existsBy(Message, {accountId, ...isDue}))) {
+    if (!run.pendingWork.hasRelease) {
       return;
     }
+    const accountId = run.account.id;
+    const isDue = {heldUntil: LessThanOrEqual(this.clock.now())};
     await run.runTransaction(async manager => {
       const messages = await this.holdsService.releaseMessages(
         manager,
@@ -47,6 +47,9 @@ export class ReleasesService {
 
   /** Pushes each release whose messages have all been written to Gmail. */
   async announceReleases(run: SyncRun): Promise<void> {
+    if (!run.pendingWork.hasRelease) {
+      return;
+    }
     for (const release of await run.reader.findBy(PendingRelease, {
       accountId: run.account.id,
     })) {

@@ -3,6 +3,7 @@ import type {DataSource, EntityManager} from 'typeorm';
 import {Account} from '../accounts/account.entity.js';
 import {lockAccount} from '../accounts/lock-account.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
+import type {PendingWork} from './pending-work.js';
 
 export class SupersededRunError extends Error {
   constructor(accountId: string) {
@@ -16,6 +17,7 @@ export class SyncRun {
     private readonly dataSource: DataSource,
     /** The account as it was at the start of the run. */
     readonly account: Account,
+    readonly pendingWork: PendingWork,
     readonly gmail: GmailClient,
     readonly startedAt: Date,
   ) {}
@@ -42,7 +44,13 @@ export class SyncRun {
   restart(startedAt: Date): Promise<SyncRun> {
     return this.runTransaction(
       async (_manager, account) =>
-        new SyncRun(this.dataSource, account, this.gmail, startedAt),
+        new SyncRun(
+          this.dataSource,
+          account,
+          this.pendingWork,
+          this.gmail,
+          startedAt,
+        ),
     );
   }
 

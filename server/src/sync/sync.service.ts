@@ -9,10 +9,10 @@ import {isGmailError} from '../gmail/gmail-error.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
 import {SortingService} from '../sorting/sorting.service.js';
 import {fetchHistory} from './fetch-history.js';
-import {LabelWrite} from './label-write.entity.js';
 import {LabelWriterService} from './label-writer.service.js';
 import {MirrorService} from './mirror.service.js';
 import {NewMailService} from './new-mail.service.js';
+import {PENDING_WORK_SQL, type PendingWork} from './pending-work.js';
 import {readNewMessages, savePendingReads} from './read-new-messages.js';
 import {ReleasesService} from './releases.service.js';
 import {SupersededRunError, SyncRun} from './sync-run.js';
@@ -68,19 +68,20 @@ export class SyncService implements OnModuleInit {
 
   /** Returns undefined when the account has been erased. */
   private async startRun(accountId: string): Promise<SyncRun | undefined> {
-    const [[account]] = await this.dataSource.query<[Account[]]>(
-      'UPDATE account SET "syncFencingToken" = "syncFencingToken" + 1 WHERE id = $1 RETURNING *',
-      [accountId],
+    const startedAt = this.clock.now();
+    const [[row]] = await this.dataSource.query<
+      [(Account & {pendingWork: PendingWork})[]]
+    >(
+      `UPDATE account SET "syncFencingToken" = "syncFencingToken" + 1 WHERE id = $1
+       RETURNING *, ${PENDING_WORK_SQL} AS "pendingWork"`,
+      [accountId, startedAt],
     );
-    return (
-      account &&
-      new SyncRun(
-        this.dataSource,
-        account,
-        this.gmailClientFactory.createClient(account),
-        this.clock.now(),
-      )
-    );
+    if (!row) {
+      return undefined;
+    }
+    const {pendingWork, ...account} = row;
+    const gmail = this.gmailClientFactory.createClient(account);
+    return new SyncRun(this.dataSource, account, pendingWork, gmail, startedAt);
   }
 
   /** A slow run reads history again, or it would return mail that the user has trashed meanwhile. */
@@ -112,7 +113,7 @@ export class SyncService implements OnModuleInit {
     const isUnchanged =
       history.changes.length === 0 &&
       readResults.claimedMessageIds.length === 0;
-    if (isUnchanged && !(await run.reader.existsBy(LabelWrite, {accountId}))) {
+    if (isUnchanged && !run.pendingWork.hasLabelWrites) {
       return run.updateAccount(cursor);
     }
     await run.runTransaction(async (manager, account) => {

@@ -1,10 +1,11 @@
-import {pick} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import type {EntityManager} from 'typeorm';
 
 import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import type {Message} from '../messages/message.entity.js';
 import {LabelChange} from './label-change.entity.js';
+import type {MessageUpdate} from './message-transitions.js';
 
 const STATE_COLUMNS = [
   'threadIRepliedTo',
@@ -30,6 +31,10 @@ const UPDATE_STATES_SQL = `
   UPDATE message SET ${STATE_COLUMNS.map(column => `"${column}" = state."${column}"`).join(', ')}
   FROM jsonb_populate_recordset(NULL::message, $1) AS state
   WHERE message."accountId" = state."accountId" AND message.id = state.id`;
+
+export function hasStateChanged({before, after}: MessageUpdate): boolean {
+  return STATE_COLUMNS.some(column => !isEqual(before[column], after[column]));
+}
 
 /** Stores the mutable columns of `messages` in one statement. The caller holds the account lock. */
 export async function saveMessageStates(

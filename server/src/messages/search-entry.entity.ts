@@ -1,0 +1,28 @@
+import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
+
+import {Message} from './message.entity.js';
+
+/**
+ * A message's searchable text, which never changes. As a column of `Message`,
+ * it would be indexed again at every hold, release and archive.
+ */
+@Entity('search_entry')
+@ForeignKey(() => Message, ['accountId', 'messageId'], ['accountId', 'id'], {
+  onDelete: 'CASCADE',
+})
+@Index('search_entry_trigram_index', {synchronize: false})
+@Index('search_entry_character_index', {synchronize: false})
+export class SearchEntry {
+  @PrimaryColumn('uuid')
+  accountId: string;
+
+  @PrimaryColumn('text')
+  messageId: string;
+
+  @Column('timestamptz')
+  receivedAt: Date;
+
+  /** Sender, subject and snippet after `normalizeSearchText`. Bytewise comparison makes indexing faster. */
+  @Column({type: 'text', collation: 'C'})
+  text: string;
+}
