@@ -47,7 +47,8 @@ export class SyncRun {
         new SyncRun(
           this.dataSource,
           account,
-          this.pendingWork,
+          // This run may have recorded writes since it read `pendingWork`.
+          {...this.pendingWork, hasLabelWrites: true},
           this.gmail,
           startedAt,
         ),
