@@ -8,6 +8,7 @@ import {
 import {Provider as StoreProvider} from 'react-redux';
 
 import {AppConfigContext} from './contexts/AppConfigContext';
+import ClockProvider from './contexts/ClockProvider';
 import {DeviceServicesContext} from './contexts/DeviceServicesContext';
 import DialogProvider from './contexts/DialogProvider';
 import ToastProvider from './contexts/ToastProvider';
@@ -29,7 +30,9 @@ const App = ({config, services, store}: AppProps) => (
               <ToastProvider>
                 <DialogProvider>
                   <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                    <RootNavigator />
+                    <ClockProvider>
+                      <RootNavigator />
+                    </ClockProvider>
                   </ErrorBoundary>
                 </DialogProvider>
               </ToastProvider>

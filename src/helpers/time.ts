@@ -50,13 +50,15 @@ export const formatRowTime = (
   timestamp: Timestamp,
   uses24HourClock: boolean,
 ): string => {
-  const dayOffset = getDayOffset(timestamp);
-  if (dayOffset === 0) return formatClockTime(timestamp, uses24HourClock);
+  // Every row calls this, and Date parses ISO 8601 much faster than moment.
+  const epochMs = new Date(timestamp).getTime();
+  const dayOffset = getDayOffset(epochMs);
+  if (dayOffset === 0) return formatClockTime(epochMs, uses24HourClock);
   if (dayOffset === -1) return 'Yesterday';
   if (dayOffset < 0 && dayOffset > -DAYS_PER_WEEK) {
-    return moment(timestamp).format('ddd');
+    return moment(epochMs).format('ddd');
   }
-  return formatDate(timestamp);
+  return formatDate(epochMs);
 };
 
 /** "Today at 17:00", "Friday at 17:00" or "22 Jan at 17:00". */

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {useDeviceServices} from 'src/contexts/DeviceServicesContext';
+import {useClock} from 'src/contexts/ClockProvider';
 import {
   type Timestamp,
   formatClockTime,
@@ -10,12 +10,9 @@ import {
   formatTimeOfDay,
 } from 'src/helpers/time';
 
-import {useCurrentDate} from './useCurrentDate';
-
 /** The time formatters, bound to the device's 12/24-hour setting. */
 export const useTimeFormat = () => {
-  const uses24HourClock = useDeviceServices().locale.uses24HourClock();
-  useCurrentDate();
+  const {uses24HourClock} = useClock();
 
   return useMemo(
     () => ({

@@ -5,6 +5,7 @@ import {render, screen, userEvent} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {createTestServices} from 'dev/testing/createTestServices';
+import ClockProvider from 'src/contexts/ClockProvider';
 import {DeviceServicesContext} from 'src/contexts/DeviceServicesContext';
 
 import NativeTimePicker from '../NativeTimePicker';
@@ -20,7 +21,9 @@ jest.mock('react-native-localize', () => ({uses24HourClock: () => true}));
 const openPicker = async (onChange: (value: string) => void) => {
   await render(
     <DeviceServicesContext value={createTestServices()}>
-      <NativeTimePicker label="Release" value="17:05" onChange={onChange} />
+      <ClockProvider>
+        <NativeTimePicker label="Release" value="17:05" onChange={onChange} />
+      </ClockProvider>
     </DeviceServicesContext>,
   );
   if (Platform.OS === 'ios') {

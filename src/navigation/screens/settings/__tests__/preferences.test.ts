@@ -82,10 +82,11 @@ describe('release times', () => {
   });
 
   it('follows the device’s 12-hour clock', async () => {
-    const {services} = await renderApp();
+    const {services, setAppState} = await renderSettings();
+    await setAppState('background');
     services.locale.uses24HourClock.mockReturnValue(false);
 
-    await openTab('Settings');
+    await setAppState('active');
 
     expect(screen.getByText('Fri 5:00 PM')).toBeOnTheScreen();
   });
