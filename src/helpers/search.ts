@@ -5,10 +5,16 @@ import type {Message} from 'src/apis/generatedApi';
 
 import {compareNewestFirst} from './messages';
 
-export const foldText = (text: string): string =>
+const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
+
+const foldNonAscii = (text: string): string =>
   deburr(text.normalize('NFKC').toLowerCase())
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
+
+/** `deburr` is slow, so ASCII, which is most of a typical message, bypasses it. */
+export const foldText = (text: string): string =>
+  text.replace(NON_ASCII_PATTERN, foldNonAscii).toLowerCase();
 
 const getSearchText = weakMapMemoize(
   ({fromName, fromAddress, subject, snippet}: Message) =>

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 
 import type {MessageQuery} from 'src/apis/messageQueryApi';
 import {searchMessages} from 'src/helpers/search';
@@ -28,7 +28,8 @@ export const useSearch = () => {
   const isOnline = useAppSelector(selectIsOnline);
   const cachedMessages = useAppSelector(selectCachedMessages);
 
-  const query = text.trim();
+  // The field commits a keystroke first, and the results follow.
+  const query = useDeferredValue(text.trim());
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
   const scope = isOnline ? onlineScope : 'device';
   const results = useMessageQuery(
