@@ -1,5 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import {reorderItems} from 'react-native-reorderable-list';
+import useLatestCallback from 'use-latest-callback';
 
 import {getErrorMessage} from 'src/apis/apiErrors';
 import type {Rule} from 'src/apis/generatedApi';
@@ -14,7 +15,7 @@ import {useFirstRuleNotice} from './useFirstRuleNotice';
 
 const NO_RULES: Rule[] = [];
 
-/** Toggles and moves show at once, and roll back if they are not saved. */
+/** Toggles and moves show at once, and roll back if they are not saved. Their callbacks are stable, so they re-render no row. */
 export const useRules = () => {
   const query = useListRulesQuery();
   const [updateRule] = useUpdateRuleMutation();
@@ -27,18 +28,22 @@ export const useRules = () => {
     if (error) showToast({message: `Not saved. ${getErrorMessage(error)}`});
   };
 
-  const setRuleEnabled = async (id: string, enabled: boolean) => {
-    if (enabled && !(await confirmFirstRule())) return;
-    reportFailure(await updateRule({id, ruleChanges: {enabled}}));
-  };
+  const setRuleEnabled = useLatestCallback(
+    async (id: string, enabled: boolean) => {
+      if (enabled && !(await confirmFirstRule())) return;
+      reportFailure(await updateRule({id, ruleChanges: {enabled}}));
+    },
+  );
 
-  const moveRule = async (fromIndex: number, toIndex: number) => {
-    const ruleIds = reorderItems(rules, fromIndex, toIndex).map(({id}) => id);
-    AccessibilityInfo.announceForAccessibility(
-      `Moved to position ${toIndex + 1} of ${rules.length}`,
-    );
-    reportFailure(await reorderRules({ruleOrder: {ruleIds}}));
-  };
+  const moveRule = useLatestCallback(
+    async (fromIndex: number, toIndex: number) => {
+      const ruleIds = reorderItems(rules, fromIndex, toIndex).map(({id}) => id);
+      AccessibilityInfo.announceForAccessibility(
+        `Moved to position ${toIndex + 1} of ${rules.length}`,
+      );
+      reportFailure(await reorderRules({ruleOrder: {ruleIds}}));
+    },
+  );
 
   return {query, rules, setRuleEnabled, moveRule};
 };

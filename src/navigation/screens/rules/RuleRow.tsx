@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 
@@ -20,12 +21,12 @@ import {
 
 type RuleRowProps = {
   rule: Rule;
-  isFirst: boolean;
+  index: number;
   isLast: boolean;
-  onPress: () => void;
-  onEnabledChange: (enabled: boolean) => void;
+  onPress: (ruleId: string) => void;
+  onEnabledChange: (ruleId: string, enabled: boolean) => void;
   /** The screen reader's equivalent of a drag by one row. */
-  onMove: (offset: -1 | 1) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
 };
 
 const MOVE_UP_ACTION = {name: 'moveUp', label: 'Move up'};
@@ -33,7 +34,7 @@ const MOVE_DOWN_ACTION = {name: 'moveDown', label: 'Move down'};
 
 const RuleRow = ({
   rule,
-  isFirst,
+  index,
   isLast,
   onPress,
   onEnabledChange,
@@ -43,7 +44,7 @@ const RuleRow = ({
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
   const {getLabelName} = useLabelNames(rule.conditions);
-  const {name, targetIntray, enabled} = rule;
+  const {id, name, targetIntray, enabled} = rule;
   const summary = formatRuleSummary(rule, getLabelName);
 
   const startDrag = () => {
@@ -56,13 +57,18 @@ const RuleRow = ({
       <Touchable
         aria-label={`${name}, ${summary}, to ${INTRAY_NAMES[targetIntray]}`}
         accessibilityActions={[
-          ...(isFirst ? [] : [MOVE_UP_ACTION]),
+          ...(index === 0 ? [] : [MOVE_UP_ACTION]),
           ...(isLast ? [] : [MOVE_DOWN_ACTION]),
         ]}
         onAccessibilityAction={({nativeEvent}) =>
-          onMove(nativeEvent.actionName === MOVE_UP_ACTION.name ? -1 : 1)
+          onMove(
+            index,
+            nativeEvent.actionName === MOVE_UP_ACTION.name
+              ? index - 1
+              : index + 1,
+          )
         }
-        onPress={onPress}
+        onPress={() => onPress(id)}
         onLongPress={startDrag}
         style={styles.summary}>
         <ListRow
@@ -73,7 +79,11 @@ const RuleRow = ({
           subtitle={summary}
         />
       </Touchable>
-      <Toggle label={name} value={enabled} onValueChange={onEnabledChange} />
+      <Toggle
+        label={name}
+        value={enabled}
+        onValueChange={value => onEnabledChange(id, value)}
+      />
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -86,7 +96,7 @@ const RuleRow = ({
   );
 };
 
-export default RuleRow;
+export default memo(RuleRow);
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import OfflineBar from 'src/components/indicators/OfflineBar';
@@ -21,7 +22,7 @@ const RulesListHeader = ({hasRules}: RulesListHeaderProps) => (
   </View>
 );
 
-export default RulesListHeader;
+export default memo(RulesListHeader);
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: spacing.lg},

@@ -1,7 +1,11 @@
 import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, {
+  type ReorderableListRenderItem,
+} from 'react-native-reorderable-list';
 
+import type {Rule} from 'src/apis/generatedApi';
 import RulesArtwork from 'src/components/artwork/RulesArtwork';
 import IconButton from 'src/components/buttons/IconButton';
 import EmptyState from 'src/components/ui/EmptyState';
@@ -20,8 +24,24 @@ import RulesListHeader from './RulesListHeader';
 const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
   const {query, rules, setRuleEnabled, moveRule} = useRules();
   const paddingBottom = useBottomTabBarHeight();
-  const openEditor = (ruleId?: string) =>
-    navigation.navigate('RuleEditor', {ruleId});
+  const openEditor = useCallback(
+    (ruleId?: string) => navigation.navigate('RuleEditor', {ruleId}),
+    [navigation],
+  );
+
+  const renderItem = useCallback<ReorderableListRenderItem<Rule>>(
+    ({item: rule, index}) => (
+      <RuleRow
+        rule={rule}
+        index={index}
+        isLast={index === rules.length - 1}
+        onPress={openEditor}
+        onEnabledChange={setRuleEnabled}
+        onMove={moveRule}
+      />
+    ),
+    [rules.length, openEditor, setRuleEnabled, moveRule],
+  );
 
   const emptyState = query.data ? (
     <EmptyState
@@ -60,16 +80,9 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
         keyExtractor={rule => rule.id}
         shouldUpdateActiveItem
         onReorder={({from, to}) => moveRule(from, to)}
-        renderItem={({item: rule, index}) => (
-          <RuleRow
-            rule={rule}
-            isFirst={index === 0}
-            isLast={index === rules.length - 1}
-            onPress={() => openEditor(rule.id)}
-            onEnabledChange={enabled => setRuleEnabled(rule.id, enabled)}
-            onMove={offset => moveRule(index, index + offset)}
-          />
-        )}
+        renderItem={renderItem}
+        // Without it, FlatList re-renders every cell whenever it renders.
+        strictMode
         ListHeaderComponent={<RulesListHeader hasRules={rules.length > 0} />}
         ListEmptyComponent={emptyState}
         ListFooterComponent={
