@@ -1,8 +1,7 @@
-import {
-  type FetchHandler,
-  createRequestListener,
-} from '@remix-run/node-fetch-server';
+import {createRequestListener} from '@remix-run/node-fetch-server';
 import {createServer} from 'node:http';
+
+type RequestHandler = (request: Request) => Response | Promise<Response>;
 
 const CORS_HEADERS = new Map([
   ['Access-Control-Allow-Origin', '*'],
@@ -11,11 +10,11 @@ const CORS_HEADERS = new Map([
 ]);
 
 /** Creates an HTTP server for `handleRequest` that a page of any origin may call. */
-export const createCorsServer = (handleRequest: FetchHandler) => {
-  const requestListener = createRequestListener((request, client) =>
+export const createCorsServer = (handleRequest: RequestHandler) => {
+  const requestListener = createRequestListener(request =>
     request.method === 'OPTIONS'
       ? new Response(null, {status: 204})
-      : handleRequest(request, client),
+      : handleRequest(request),
   );
 
   return createServer((request, response) => {

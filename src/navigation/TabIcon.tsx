@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import CountBadge from 'src/components/indicators/CountBadge';
@@ -40,7 +41,7 @@ const TabIcon = ({tabName, focused, unreadCount = 0}: TabIconProps) => {
   );
 };
 
-export default TabIcon;
+export default memo(TabIcon);
 
 const styles = StyleSheet.create({
   badge: {position: 'absolute', top: -4, start: 19},

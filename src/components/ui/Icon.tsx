@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import {memo} from 'react';
 
 import {type ColorName, type IconName, type Tone, useTheme} from 'src/theme';
 
@@ -23,4 +24,4 @@ const Icon = ({name, size = 22, color = 'text', tone}: IconProps) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

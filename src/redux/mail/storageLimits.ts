@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {keyBy, mapValues, takeWhile} from 'es-toolkit';
 import {createTransform} from 'redux-persist';
 
@@ -17,10 +18,14 @@ const MAX_QUEUE_BYTES = 150_000;
 const measureStoredBytes = (value: unknown): number =>
   new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
 
+const measureMessageBytes = weakMapMemoize((message: Message) =>
+  measureStoredBytes(message),
+);
+
 const takeStorableMessages = (messages: Message[]): Message[] => {
   let byteCount = 0;
   return takeWhile(messages.slice(0, MAX_ROWS_PER_LIST), message => {
-    byteCount += measureStoredBytes(message);
+    byteCount += measureMessageBytes(message);
     return byteCount <= MAX_BYTES_PER_LIST;
   });
 };

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 import type {Message} from 'src/apis/generatedApi';
@@ -65,4 +65,4 @@ const Conversation = ({message: {id, threadId}}: ConversationProps) => {
   );
 };
 
-export default Conversation;
+export default memo(Conversation);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Message} from 'src/apis/generatedApi';
@@ -46,7 +47,7 @@ const MessageActionBar = ({message: {id, archived}}: MessageActionBarProps) => {
   );
 };
 
-export default MessageActionBar;
+export default memo(MessageActionBar);
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Message} from 'src/apis/generatedApi';
@@ -26,7 +27,7 @@ const MessageTitle = ({message}: MessageTitleProps) => {
   );
 };
 
-export default MessageTitle;
+export default memo(MessageTitle);
 
 const styles = StyleSheet.create({
   title: {alignItems: 'flex-start', gap: spacing.sm, paddingBottom: spacing.md},
