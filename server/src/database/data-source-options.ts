@@ -10,6 +10,8 @@ async function prepareConnection(client: ClientBase): Promise<void> {
   client.on('error', () => undefined);
   // A frozen or unreachable process must not hold an account or a scheduled task locked.
   await client.query(`SET idle_in_transaction_session_timeout = '60s'`);
+  // Compiling takes longer than running any of the server's queries.
+  await client.query('SET jit = off');
 }
 
 export function createDataSourceOptions(

@@ -168,7 +168,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "accountId" uuid NOT NULL,
                 "messageId" text NOT NULL,
                 "receivedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "text" text COLLATE "C" NOT NULL,
+                "text" text NOT NULL,
                 CONSTRAINT "PK_8e1be791fbcb3dca715596f9fd2" PRIMARY KEY ("accountId", "messageId")
             )
         `);

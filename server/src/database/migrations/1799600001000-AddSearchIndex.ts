@@ -11,13 +11,9 @@ export class AddSearchIndex1799600001000 implements MigrationInterface {
     await queryRunner.query(
       'CREATE INDEX "search_entry_trigram_index" ON "search_entry" USING gin ("accountId", "text" gin_trgm_ops)',
     );
-    await queryRunner.query(
-      'CREATE INDEX "search_entry_character_index" ON "search_entry" USING gin ("accountId", string_to_array("text", NULL))',
-    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP INDEX "search_entry_character_index"');
     await queryRunner.query('DROP INDEX "search_entry_trigram_index"');
   }
 }
