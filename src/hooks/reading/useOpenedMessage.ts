@@ -27,9 +27,10 @@ export const useOpenedMessage = (messageId: string) => {
   });
 
   useEffect(() => {
-    if (isLoaded) {
-      recordOpening();
-    }
+    if (!isLoaded) return undefined;
+    // A dispatch re-renders the covered list synchronously, which would delay the body.
+    const timer = setTimeout(() => recordOpening());
+    return () => clearTimeout(timer);
   }, [isLoaded]);
 
   return {
