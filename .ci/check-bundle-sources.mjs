@@ -4,10 +4,10 @@ import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 
 for (const sourceMapPath of process.argv.slice(2)) {
-  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const projectSources = sources.filter(
-    source => !source.includes('node_modules/'),
-  );
+  const {sections} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const projectSources = sections
+    .flatMap(section => section.map.sources)
+    .filter(source => !source.includes('node_modules/'));
   assert.ok(
     projectSources.some(source => source.endsWith('src/App.tsx')),
     `${sourceMapPath} lacks src/App.tsx`,
