@@ -2,7 +2,6 @@ import {type PropsWithChildren, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
-  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -17,8 +16,6 @@ import SwipeAction, {SWIPE_THRESHOLD} from './SwipeAction';
 
 type SwipeableRowProps = PropsWithChildren<{
   messageId: string;
-  /** The row's horizontal displacement, which the gesture sets. */
-  offset: SharedValue<number>;
   enabled: boolean;
   onArchive: (messageId: string) => void;
   onMove: (messageId: string) => void;
@@ -32,7 +29,6 @@ const ARCHIVE_RETURN_DELAY_MS = 300;
 
 const SwipeableRow = ({
   messageId,
-  offset,
   enabled,
   onArchive,
   onMove,
@@ -41,6 +37,7 @@ const SwipeableRow = ({
   const styles = useStyles();
   // Most rows are never touched, so their panels are never mounted.
   const [hasPanels, setHasPanels] = useState(false);
+  const offset = useSharedValue(0);
   const isSwiping = useSharedValue(false);
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
@@ -87,7 +84,7 @@ const SwipeableRow = ({
     <View style={styles.container}>
       {hasPanels && <SwipeAction action="archive" rowOffset={offset} />}
       {hasPanels && <SwipeAction action="move" rowOffset={offset} />}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
       </GestureDetector>
     </View>

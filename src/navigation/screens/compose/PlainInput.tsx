@@ -34,8 +34,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   input: {
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontSize: typography.body.fontSize,
   },

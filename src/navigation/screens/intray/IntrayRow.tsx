@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import type {AccessibilityActionEvent} from 'react-native';
-import {useSharedValue} from 'react-native-reanimated';
 
 import type {Message} from 'src/apis/generatedApi';
 import MessageRow from 'src/components/messages/MessageRow';
@@ -10,6 +9,7 @@ type IntrayRowProps = {
   message: Message;
   /** Undefined outside selection mode. */
   selected: boolean | undefined;
+  onPreload: (messageId: string) => void;
   onOpen: (message: Message) => void;
   onToggle: (message: Message) => void;
   onArchive: (messageId: string) => void;
@@ -25,17 +25,13 @@ const ACCESSIBILITY_ACTIONS = [
 const IntrayRow = ({
   message,
   selected,
+  onPreload,
   onOpen,
   onToggle,
   onArchive,
   onMove,
 }: IntrayRowProps) => {
-  const swipeOffset = useSharedValue(0);
   const isSelecting = selected !== undefined;
-
-  const openUnlessSliding = () => {
-    if (swipeOffset.get() === 0) onOpen(message);
-  };
 
   const performAction = ({
     nativeEvent: {actionName},
@@ -48,7 +44,6 @@ const IntrayRow = ({
   return (
     <SwipeableRow
       messageId={message.id}
-      offset={swipeOffset}
       enabled={!isSelecting}
       onArchive={onArchive}
       onMove={onMove}>
@@ -57,7 +52,8 @@ const IntrayRow = ({
         selected={selected}
         accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={performAction}
-        onPress={isSelecting ? onToggle : openUnlessSliding}
+        onPress={isSelecting ? onToggle : onOpen}
+        onPressIn={() => onPreload(message.id)}
         onLongPress={onToggle}
       />
     </SwipeableRow>

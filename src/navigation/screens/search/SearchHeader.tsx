@@ -91,8 +91,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontSize: typography.body.fontSize,
   },
