@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import {nativeSecureStorage} from '../nativeSecureStorage';
@@ -24,9 +25,17 @@ it('stores a value on this device only, readable while it is locked', async () =
 });
 
 it('reads a stored value', async () => {
+  await nativeSecureStorage.setItem('sessionToken', 'abc');
   jest.mocked(SecureStore.getItemAsync).mockResolvedValue('abc');
 
   expect(await nativeSecureStorage.getItem('sessionToken')).toBe('abc');
+});
+
+it('ignores a value from before the app was reinstalled', async () => {
+  await AsyncStorage.clear();
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue('abc');
+
+  expect(await nativeSecureStorage.getItem('sessionToken')).toBeNull();
 });
 
 it('deletes a value', async () => {
