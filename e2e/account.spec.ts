@@ -1,6 +1,14 @@
 import type {Page} from '@playwright/test';
 
-import {type Mailbox, expect, getConsentPage, getTab, test} from './support';
+import {
+  type Mailbox,
+  expect,
+  getButton,
+  getConsentPage,
+  getTab,
+  pressButton,
+  test,
+} from './support';
 import {SHOP_MESSAGE, createHeldMessage} from './support/heldMail';
 import {openMailbox} from './support/mailbox';
 
@@ -18,7 +26,7 @@ async function confirmSettingsAction(
 }
 
 async function reconnectAs(page: Page, {emailAddress}: Mailbox) {
-  await page.getByRole('button', {name: 'Reconnect Gmail'}).click();
+  await pressButton(page, 'Reconnect Gmail');
   await getConsentPage(page).getByRole('button', {name: emailAddress}).click();
 }
 
@@ -121,7 +129,7 @@ test('Remove sorting labels returns held mail and turns sorting off', async ({
 
   await confirmSettingsAction(page, 'Remove sorting labels', 'Remove labels');
 
-  await expect(page.getByRole('button', {name: 'Resume'})).toBeVisible();
+  await expect(getButton(page, 'Resume')).toBeVisible();
   await expect.poll(() => listTriageLabels(mailbox)).toEqual([]);
   expect(await mailbox.getLabelNames(messageId)).toContain('INBOX');
 });
@@ -136,7 +144,7 @@ test('Resume sorts new mail again', async ({
   await account.api.delete('/account/labels');
   await openApp(account);
 
-  await page.getByRole('button', {name: 'Resume'}).click();
+  await pressButton(page, 'Resume');
   await expect(page.getByText('Sorting is off')).toBeHidden();
 
   const {id} = await mailbox.deliverMessage(SHOP_MESSAGE);

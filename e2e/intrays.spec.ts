@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {expect, getTab, swipeRow, test} from './support';
+import {expect, getTab, pressButton, swipeRow, test} from './support';
 import {
   createTeamRule,
   deliverBurst,
@@ -13,9 +13,6 @@ const LONG_PRESS = {delay: 700};
 
 const getRow = (page: Page, subject: string) =>
   page.getByText(subject, {exact: true}).filter({visible: true});
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 test.describe('Now', () => {
   let messageIds: string[];
@@ -57,7 +54,7 @@ test.describe('Now', () => {
     await swipeRow(getRow(page, 'Budget'), 'right');
     await expectLabelledSubjects(mailbox, 'INBOX', ['Agenda', 'Contract']);
 
-    await clickButton(page, 'Undo');
+    await pressButton(page, 'Undo');
 
     await expect(getRow(page, 'Budget')).toBeInViewport();
     await expectLabelledSubjects(mailbox, 'INBOX', SUBJECTS);
@@ -68,10 +65,10 @@ test.describe('Now', () => {
     mailbox,
   }) => {
     await swipeRow(getRow(page, 'Budget'), 'left');
-    await clickButton(page, /^Weekly, /);
+    await pressButton(page, /^Weekly, /);
     await expectLabelledSubjects(mailbox, 'Triage/Weekly', ['Budget']);
 
-    await clickButton(page, 'Undo');
+    await pressButton(page, 'Undo');
 
     await expectLabelledSubjects(mailbox, 'Triage/Now', SUBJECTS);
     await expectLabelledSubjects(mailbox, 'INBOX', SUBJECTS);
@@ -90,17 +87,17 @@ test.describe('Now', () => {
       page,
       mailbox,
     }) => {
-      await clickButton(page, 'Archive');
+      await pressButton(page, 'Archive');
       await expectLabelledSubjects(mailbox, 'INBOX', ['Contract']);
 
-      await clickButton(page, 'Undo');
+      await pressButton(page, 'Undo');
 
       await expectLabelledSubjects(mailbox, 'INBOX', SUBJECTS);
     });
 
     test('Move holds both in the chosen intray', async ({page, mailbox}) => {
-      await clickButton(page, 'Move');
-      await clickButton(page, /^Daily, /);
+      await pressButton(page, 'Move');
+      await pressButton(page, /^Daily, /);
 
       await expectLabelledSubjects(mailbox, 'Triage/Daily', [
         'Agenda',
@@ -110,7 +107,7 @@ test.describe('Now', () => {
     });
 
     test('Mark read updates Gmail and the badge', async ({page, mailbox}) => {
-      await clickButton(page, 'Mark read');
+      await pressButton(page, 'Mark read');
 
       await expectLabelledSubjects(mailbox, 'UNREAD', ['Contract']);
       await expect(getTab(page, 'Now')).toHaveAccessibleName('Now, 1 unread');
@@ -131,7 +128,7 @@ test.describe('Daily', () => {
     await getTab(page, 'Daily').click();
     await expect(page.getByText('Arriving at release')).toBeVisible();
 
-    await clickButton(page, 'Release now');
+    await pressButton(page, 'Release now');
 
     await expectLabelledSubjects(mailbox, 'INBOX', SUBJECTS);
     await expect(page.getByText('Arriving at release')).toBeHidden();
@@ -152,8 +149,8 @@ test.describe('Daily', () => {
     await openApp(account);
     await getTab(page, 'Daily').click();
 
-    await clickButton(page, 'Archive all');
-    await clickButton(page, 'Archive 60 emails');
+    await pressButton(page, 'Archive all');
+    await pressButton(page, 'Archive 60 emails');
 
     await expectLabelledSubjects(mailbox, 'INBOX', []);
     await clock.advanceToTime('17:00');

@@ -2,7 +2,14 @@ import type {Page} from '@playwright/test';
 
 import type {Settings} from 'src/apis/generatedApi';
 
-import {type Account, expect, getMessageRow, getTab, test} from './support';
+import {
+  type Account,
+  expect,
+  getMessageRow,
+  getTab,
+  pressButton,
+  test,
+} from './support';
 
 const BANK_MESSAGE = {
   from: 'Harbor Bank <alerts@bank.test>',
@@ -20,11 +27,7 @@ const waitForSettings = (
     .toMatchObject(expectedSettings);
 
 test.beforeEach(async ({account}) => {
-  await account.createRule({
-    name: 'Bank',
-    targetIntray: 'now',
-    conditions: [{field: 'fromDomain', value: 'bank.test'}],
-  });
+  await account.createDomainRule('Bank', 'bank.test', 'now');
 });
 
 test('quiet hours list mail at once and end with one summary', async ({
@@ -37,9 +40,9 @@ test('quiet hours list mail at once and end with one summary', async ({
   await clock.advanceToTime('23:00');
   await openApp(account);
   await getTab(page, 'Settings').click();
-  await page.getByRole('button', {name: /^Quiet hours/}).click();
+  await pressButton(page, /^Quiet hours/);
   await page.getByRole('switch', {name: 'Use quiet hours'}).click();
-  await page.getByRole('button', {name: 'Save'}).click();
+  await pressButton(page, 'Save');
   await waitForSettings(account, {quietHoursEnabled: true});
 
   await mailbox.deliverMessage(BANK_MESSAGE);

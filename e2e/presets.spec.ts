@@ -1,4 +1,4 @@
-import {expect, getTab, signIn, test} from './support';
+import {expect, getButton, getTab, pressButton, signIn, test} from './support';
 
 test.beforeEach(async ({server, mailbox, openApp}) => {
   await mailbox.deliverMessage({
@@ -31,12 +31,12 @@ test('accepting the presets re-sorts imported mail in the app only', async ({
   page,
   mailbox,
 }) => {
-  await page.getByRole('button', {name: 'Start sorting'}).click();
+  await pressButton(page, 'Start sorting');
 
   await expect(
-    page.getByRole('button', {name: /Your sign-in code.*Sign-in codes/}),
+    getButton(page, /Your sign-in code.*Sign-in codes/),
   ).toBeVisible();
   await getTab(page, 'Weekly').click();
-  await expect(page.getByRole('button', {name: /Winter sale/})).toBeVisible();
+  await expect(getButton(page, /Winter sale/)).toBeVisible();
   expect(await mailbox.listLabelChanges()).toEqual([]);
 });

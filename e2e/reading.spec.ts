@@ -3,10 +3,13 @@ import {readFile} from 'node:fs/promises';
 
 import {
   expect,
+  getButton,
   getMessageBody,
   getMessageRow,
   getTab,
+  getTextbox,
   interceptRemoteRequests,
+  pressButton,
 } from './support';
 import {test} from './support/messageFixtures';
 
@@ -111,7 +114,7 @@ test('a long body is shown to its end', async ({page, openMessage}) => {
       async () => (await page.getByTitle('Email body').boundingBox())?.height,
     )
     .toBeGreaterThan(3000);
-  await page.getByRole('button', {name: 'Forward'}).scrollIntoViewIfNeeded();
+  await getButton(page, 'Forward').scrollIntoViewIfNeeded();
 
   await expect(getMessageBody(page).getByText('Signature')).toBeInViewport({
     ratio: 1,
@@ -126,7 +129,7 @@ test('remote images load only on request', async ({page, openMessage}) => {
   await expect(getMessageBody(page).getByText('Hi')).toBeVisible();
   expect(remoteUrls).toEqual([]);
 
-  await page.getByRole('button', {name: 'Show', exact: true}).click();
+  await pressButton(page, 'Show');
 
   await expect
     .poll(() => new Set(remoteUrls))
@@ -140,9 +143,7 @@ test('a mailto link opens Compose', async ({page, openMessage}) => {
 
   await getMessageBody(page).getByText('Write to us').click();
 
-  await expect(page.getByRole('textbox', {name: 'Subject'})).toHaveValue(
-    'Keys',
-  );
+  await expect(getTextbox(page, 'Subject')).toHaveValue('Keys');
 });
 
 test("the user's earlier message expands above the open one", async ({
@@ -158,7 +159,7 @@ test("the user's earlier message expands above the open one", async ({
   });
   await openMessage({threadId, text: 'Here it is.'});
 
-  await page.getByRole('button', {name: /^You Could you send/}).click();
+  await pressButton(page, /^You Could you send/);
 
   await expect(
     page.getByTitle('Email body').first().contentFrame().locator('body'),
@@ -174,7 +175,7 @@ test('an attachment is handed over with its content and without a path', async (
   });
   const downloadPromise = page.waitForEvent('download');
 
-  await page.getByRole('button', {name: 'Share Lease 2027.txt'}).click();
+  await pressButton(page, 'Share Lease 2027.txt');
 
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toBe('Lease 2027.txt');

@@ -1,14 +1,17 @@
 import type {Page} from '@playwright/test';
 
-import {type Account, expect, getTab, swipeRow, test} from './support';
+import {
+  type Account,
+  expect,
+  getButton,
+  getTab,
+  getTextbox,
+  pressButton,
+  swipeRow,
+  test,
+} from './support';
 
 const SCHOOL_SENDER = 'Oakfield School <office@oakfield.test>';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-const getTextbox = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 
 async function listRuleNames(account: Account): Promise<string[]> {
   const {items} = await account.api.get<{items: {name: string}[]}>('/rules');
@@ -17,7 +20,7 @@ async function listRuleNames(account: Account): Promise<string[]> {
 
 async function openBankRule(page: Page): Promise<void> {
   await getTab(page, 'Rules').click();
-  await getButton(page, /^Bank, From/).click();
+  await pressButton(page, /^Bank, From/);
 }
 
 async function moveToNowAndOpenEditor(
@@ -27,15 +30,11 @@ async function moveToNowAndOpenEditor(
   await getTab(page, 'Daily').click();
   await swipeRow(page.getByText(subject), 'left');
   await page.getByRole('dialog').getByRole('button', {name: /^Now/}).click();
-  await getButton(page, 'Always do this for Oakfield School').click();
+  await pressButton(page, 'Always do this for Oakfield School');
 }
 
 test.beforeEach(({account}) =>
-  account.createRule({
-    name: 'Bank',
-    targetIntray: 'now',
-    conditions: [{field: 'fromDomain', value: 'bank.test'}],
-  }),
+  account.createDomainRule('Bank', 'bank.test', 'now'),
 );
 
 test('check 4: "Always do this" after a move opens the prefilled editor', async ({
@@ -59,7 +58,7 @@ test('check 4: "Always do this" after a move opens the prefilled editor', async 
   await expect
     .poll(() => mailbox.getLabelNames(id))
     .toEqual(expect.arrayContaining(['INBOX', 'Triage/Now']));
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await getTab(page, 'Now').click();
   await expect(getButton(page, /Early pickup today/)).toBeVisible();
 });
@@ -71,12 +70,12 @@ test('check 5: an empty name and a domain with "@" block saving', async ({
 }) => {
   await openApp(account);
   await getTab(page, 'Rules').click();
-  await getButton(page, 'New rule').click();
-  await getButton(page, /^Condition:/).click();
-  await getButton(page, /^Sender’s domain/).click();
+  await pressButton(page, 'New rule');
+  await pressButton(page, /^Condition:/);
+  await pressButton(page, /^Sender’s domain/);
   await getTextbox(page, 'Sender’s domain').fill('@x.test');
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   const getFieldError = (name: string) =>
     getTextbox(page, name).locator('..').getByRole('alert');
@@ -93,11 +92,7 @@ test('a saved correction pushes the sender’s next message', async ({
   mailbox,
   openApp,
 }) => {
-  await account.createRule({
-    name: 'School',
-    targetIntray: 'daily',
-    conditions: [{field: 'fromDomain', value: 'oakfield.test'}],
-  });
+  await account.createDomainRule('School', 'oakfield.test', 'daily');
   await mailbox.deliverMessage({
     from: SCHOOL_SENDER,
     subject: 'Early pickup today',
@@ -105,7 +100,7 @@ test('a saved correction pushes the sender’s next message', async ({
   await openApp(account);
   await moveToNowAndOpenEditor(page, 'Early pickup today');
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('Rule saved')).toBeVisible();
   await mailbox.deliverMessage({from: SCHOOL_SENDER, subject: 'Snow day'});
 
@@ -128,8 +123,8 @@ test('a saved rule can be applied to held mail', async ({
     page.getByText('Would have matched 1 of the last 1 message'),
   ).toBeVisible();
 
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Move to Now').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Move to Now');
 
   await expect.poll(() => mailbox.getLabelNames(id)).toContain('INBOX');
 });
@@ -158,8 +153,8 @@ test('a rule is deleted after confirmation', async ({
   await openApp(account);
   await openBankRule(page);
 
-  await getButton(page, 'Delete rule').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete rule');
+  await pressButton(page, 'Delete');
 
   await expect(page.getByText('No rules yet.')).toBeVisible();
 });
@@ -173,8 +168,8 @@ test('leaving the editor asks before discarding changes', async ({
   await openBankRule(page);
   await getTextbox(page, 'Name').fill('Money');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
 
   await expect(page.getByRole('switch', {name: 'Bank'})).toBeVisible();
 });

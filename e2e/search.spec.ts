@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
 import moment from 'moment';
 
-import {expect, signIn, test} from './support';
+import {expect, pressButton, signIn, test} from './support';
 import {createHeldMessage} from './support/heldMail';
 import {createTeamRule, deliverMessages} from './support/intrayMail';
 
 const searchFor = async (page: Page, text: string) => {
-  await page.getByRole('button', {name: 'Search', exact: true}).click();
+  await pressButton(page, 'Search');
   await page.getByRole('searchbox').pressSequentially(text);
 };
 
@@ -56,7 +56,7 @@ test('"Search all of Gmail" reaches mail older than the import', async ({
   await searchFor(page, 'lease');
   await expect(page.getByText('No results')).toBeVisible();
 
-  await page.getByRole('button', {name: 'Search all of Gmail'}).click();
+  await pressButton(page, 'Search all of Gmail');
 
   await expect(getResults(page)).toContainText('Signed lease');
 });

@@ -1,17 +1,19 @@
 import type {Page} from '@playwright/test';
 
-import {type Mailbox, expect} from './support';
+import {
+  type Mailbox,
+  expect,
+  getButton,
+  getTextbox,
+  pressButton,
+} from './support';
 import {test} from './support/messageFixtures';
 
-const getField = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
+const REPLY_TEXT = 'Signed and on its way.';
 
 async function writeReply(page: Page): Promise<void> {
   await pressButton(page, 'Reply');
-  await getField(page, 'Message').fill('Signed and on its way.');
+  await getTextbox(page, 'Message').fill(REPLY_TEXT);
 }
 
 async function listSentMessages(mailbox: Mailbox) {
@@ -85,7 +87,7 @@ test('a forward carries the original attachment', async ({
     attachments: [{filename: 'lease.pdf', content: 'Rent: 950'}],
   });
   await pressButton(page, 'Forward');
-  await getField(page, 'To').fill('marco@silva.test');
+  await getTextbox(page, 'To').fill('marco@silva.test');
 
   await pressButton(page, 'Send');
 
@@ -103,11 +105,11 @@ test('a new message goes to a completed name and a Cc', async ({
   await mailbox.deliverMessage({from: 'Priya Raman <priya@raman.test>'});
   await openApp(account);
   await pressButton(page, 'New message');
-  await getField(page, 'To').fill('ram');
+  await getTextbox(page, 'To').fill('ram');
   await pressButton(page, 'Add Priya Raman <priya@raman.test>');
   await pressButton(page, 'Add Cc');
-  await getField(page, 'Cc').fill('jo@team.test');
-  await getField(page, 'Subject').fill('Keys');
+  await getTextbox(page, 'Cc').fill('jo@team.test');
+  await getTextbox(page, 'Subject').fill('Keys');
 
   await pressButton(page, 'Send');
 
@@ -124,8 +126,8 @@ test('an address that only the server refuses returns to the draft', async ({
 }) => {
   await openApp(account);
   await pressButton(page, 'New message');
-  await getField(page, 'To').fill('jo@-team.test');
-  await getField(page, 'Message').fill('See you there.');
+  await getTextbox(page, 'To').fill('jo@-team.test');
+  await getTextbox(page, 'Message').fill('See you there.');
 
   await pressButton(page, 'Send');
   await pressButton(page, '1 email not sent');
@@ -133,7 +135,7 @@ test('an address that only the server refuses returns to the draft', async ({
   await expect(
     page.getByText('“jo@-team.test” isn’t an email address'),
   ).toBeVisible();
-  await expect(getField(page, 'Message')).toHaveValue('See you there.');
+  await expect(getTextbox(page, 'Message')).toHaveValue('See you there.');
 });
 
 test('a reply written on Wi-Fi without internet is sent once on reconnect', async ({
@@ -147,15 +149,12 @@ test('a reply written on Wi-Fi without internet is sent once on reconnect', asyn
   await page.route(`${server.apiUrl}/**`, route => route.abort());
   await pressButton(page, 'Send');
   await pressButton(page, 'Back');
-  await expect(
-    page.getByRole('button', {name: '1 email waiting to send'}),
-  ).toBeVisible();
+  await expect(getButton(page, '1 email waiting to send')).toBeVisible();
 
   await page.unrouteAll();
 
-  expect((await waitForSentMessage(page, mailbox)).source).toContain(
-    'Signed and on its way.',
-  );
+  const {source} = await waitForSentMessage(page, mailbox);
+  expect(source).toContain(REPLY_TEXT);
 });
 
 test('a queued send and Retry on the same draft put one message in Sent', async ({
@@ -178,9 +177,8 @@ test('a queued send and Retry on the same draft put one message in Sent', async 
   await pressButton(page, 'Retry');
   await page.unrouteAll({behavior: 'wait'});
 
-  expect((await waitForSentMessage(page, mailbox)).source).toContain(
-    'Signed and on its way.',
-  );
+  const {source} = await waitForSentMessage(page, mailbox);
+  expect(source).toContain(REPLY_TEXT);
 });
 
 test('a send with an unknown outcome is resent only when the user asks', async ({
@@ -199,7 +197,6 @@ test('a send with an unknown outcome is resent only when the user asks', async (
   await pressButton(page, 'Resend');
   await pressButton(page, 'Send again');
 
-  expect((await waitForSentMessage(page, mailbox)).source).toContain(
-    'Signed and on its way.',
-  );
+  const {source} = await waitForSentMessage(page, mailbox);
+  expect(source).toContain(REPLY_TEXT);
 });

@@ -1,16 +1,13 @@
 import type {Page} from '@playwright/test';
 
-import {expect, getTab, test} from './support';
+import {expect, getTab, pressButton, test} from './support';
 import {createHeldMessage} from './support/heldMail';
-
-const openRow = (page: Page, label: string) =>
-  page.getByRole('button', {name: label}).click();
 
 async function saveSheet(page: Page) {
   const response = page.waitForResponse(
     candidate => candidate.request().method() === 'PATCH',
   );
-  await page.getByRole('button', {name: 'Save'}).click();
+  await pressButton(page, 'Save');
   await response;
 }
 
@@ -21,7 +18,7 @@ test.beforeEach(async ({page, account, clock, openApp}) => {
 });
 
 test('a new weekly release time survives a restart', async ({page}) => {
-  await openRow(page, 'Weekly release');
+  await pressButton(page, /^Weekly release/);
   await page.getByRole('radio', {name: 'Sunday'}).click();
   await page.getByTestId('Weekly release time').fill('09:15');
   await saveSheet(page);
@@ -40,8 +37,8 @@ test('an extra daily time releases held mail earlier', async ({
 }) => {
   const messageId = await createHeldMessage(account);
 
-  await openRow(page, 'Daily release');
-  await page.getByRole('button', {name: 'Add another time'}).click();
+  await pressButton(page, /^Daily release/);
+  await pressButton(page, 'Add another time');
   await page.getByTestId('Extra release time 1').fill('12:30');
   await saveSheet(page);
 
@@ -58,7 +55,7 @@ test('unmatched mail goes to the chosen intray', async ({
 }) => {
   await createHeldMessage(account);
 
-  await openRow(page, 'Unmatched mail');
+  await pressButton(page, /^Unmatched mail/);
   await page
     .getByRole('dialog')
     .getByRole('button', {name: /^Weekly/})
@@ -73,7 +70,7 @@ test('unmatched mail goes to the chosen intray', async ({
 
 test('notification preferences reach the server', async ({page, account}) => {
   await page.getByRole('switch', {name: 'Hide sender and subject'}).click();
-  await openRow(page, 'Quiet hours');
+  await pressButton(page, /^Quiet hours/);
   await page.getByTestId('Quiet hours start').fill('21:30');
   await saveSheet(page);
 

@@ -1,6 +1,13 @@
 import moment from 'moment';
 
-import {expect, getConsentPage, getMessageRow, getTab, test} from './support';
+import {
+  expect,
+  getConsentPage,
+  getMessageRow,
+  getTab,
+  pressButton,
+  test,
+} from './support';
 
 test('check 1: connecting Gmail leads through Setup to Now and imports the last 30 days', async ({
   page,
@@ -19,13 +26,13 @@ test('check 1: connecting Gmail leads through Setup to Now and imports the last 
   await deliverPastMessage('From yesterday', 1);
 
   await openApp();
-  await page.getByRole('button', {name: 'Connect Gmail'}).click();
+  await pressButton(page, 'Connect Gmail');
   await getConsentPage(page)
     .getByRole('button', {name: mailbox.emailAddress})
     .click();
   await expect(page.getByText('When should the rest arrive?')).toBeVisible();
-  await page.getByRole('button', {name: 'Continue'}).click();
-  await page.getByRole('button', {name: 'Allow notifications'}).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Allow notifications');
 
   await expect(getTab(page, 'Now')).toHaveAttribute('aria-selected', 'true');
   await getTab(page, 'Daily').click();
@@ -40,11 +47,7 @@ test('check 2: mail that matches a Now rule is pushed and listed with the rule n
   mailbox,
   openApp,
 }) => {
-  await account.createRule({
-    name: 'Money',
-    targetIntray: 'now',
-    conditions: [{field: 'fromDomain', value: 'example-bank.test'}],
-  });
+  await account.createDomainRule('Money', 'example-bank.test', 'now');
   await openApp(account);
   await expect(page.getByText('Nothing here')).toBeVisible();
   const deliveryTimeMs = performance.now();
@@ -54,14 +57,12 @@ test('check 2: mail that matches a Now rule is pushed and listed with the rule n
     subject: 'Confirm a card payment',
   });
 
-  await expect
-    .poll(account.getPushes)
-    .toMatchObject([
-      {
-        title: 'Example Bank',
-        body: expect.stringContaining('Confirm a card payment'),
-      },
-    ]);
+  await expect.poll(account.getPushes).toMatchObject([
+    {
+      title: 'Example Bank',
+      body: expect.stringContaining('Confirm a card payment'),
+    },
+  ]);
   await expect(getMessageRow(page, 'Confirm a card payment')).toContainText(
     'Money',
   );
@@ -75,11 +76,7 @@ test('check 3: Daily mail is held until 17:00, then returns to the inbox with on
   clock,
   openApp,
 }) => {
-  await account.createRule({
-    name: 'Library',
-    targetIntray: 'daily',
-    conditions: [{field: 'fromDomain', value: 'library.test'}],
-  });
+  await account.createDomainRule('Library', 'library.test', 'daily');
   await clock.advanceToTime('10:00');
   const {id} = await mailbox.deliverMessage({
     from: 'City Library <notices@library.test>',

@@ -1,6 +1,6 @@
 import type {SubscriptionOverview} from 'src/apis/generatedApi';
 
-import {expect, getMessageRow, getTab, test} from './support';
+import {expect, getMessageRow, getTab, pressButton, test} from './support';
 
 const BANK_ADDRESS = 'alerts@example-bank.test';
 const PAUSED_BANNER = {name: /^Rules paused — subscribe/};
@@ -48,7 +48,7 @@ test('check 7: a subscription clears the banner and resumes sorting', async ({
   await getTab(page, 'Rules').click();
 
   await page.getByRole('button', PAUSED_BANNER).click();
-  await page.getByRole('button', {name: 'Subscribe', exact: true}).click();
+  await pressButton(page, 'Subscribe');
 
   await expect(page.getByRole('heading', {name: 'My rules'})).toBeVisible();
   await expect(page.getByRole('button', PAUSED_BANNER)).toBeHidden();

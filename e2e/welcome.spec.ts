@@ -1,4 +1,4 @@
-import {expect, getConsentPage, test} from './support';
+import {expect, getButton, getConsentPage, pressButton, test} from './support';
 
 test('cancelling on the consent page stays on Welcome with a toast', async ({
   page,
@@ -6,11 +6,11 @@ test('cancelling on the consent page stays on Welcome with a toast', async ({
 }) => {
   await openApp();
 
-  await page.getByRole('button', {name: 'Connect Gmail'}).click();
+  await pressButton(page, 'Connect Gmail');
   await getConsentPage(page).getByRole('button', {name: 'Cancel'}).click();
 
   await expect(page.getByText('Sign-in cancelled')).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Connect Gmail'})).toBeEnabled();
+  await expect(getButton(page, 'Connect Gmail')).toBeEnabled();
 });
 
 test('a declined mail scope is explained, and a retry opens Setup', async ({
@@ -24,12 +24,12 @@ test('a declined mail scope is explained, and a retry opens Setup', async ({
   });
   await openApp();
 
-  await page.getByRole('button', {name: 'Connect Gmail'}).click();
+  await pressButton(page, 'Connect Gmail');
   await consentPage.getByRole('checkbox').uncheck();
   await accountButton.click();
   await expect(page.getByText('Mail access is required')).toBeVisible();
 
-  await page.getByRole('button', {name: 'Try again'}).click();
+  await pressButton(page, 'Try again');
   await accountButton.click();
   await expect(page.getByText('When should the rest arrive?')).toBeVisible();
 });

@@ -1,20 +1,16 @@
-import {expect, getTab, test} from './support';
+import {expect, getTab, pressButton, test} from './support';
 
 const DESK_MESSAGE = {from: 'Facilities Desk <desk@office.test>'};
 const LIBRARY_MESSAGE = {from: 'City Library <holds@library.test>'};
 
 test.beforeEach(async ({page, account, mailbox, openApp}) => {
-  await account.createRule({
-    name: 'Office',
-    targetIntray: 'now',
-    conditions: [{field: 'fromDomain', value: 'office.test'}],
-  });
+  await account.createDomainRule('Office', 'office.test', 'now');
   for (const message of [DESK_MESSAGE, DESK_MESSAGE, LIBRARY_MESSAGE]) {
     await mailbox.deliverMessage(message);
   }
   await openApp(account);
   await getTab(page, 'Rules').click();
-  await page.getByRole('button', {name: 'Your week'}).click();
+  await pressButton(page, 'Your week');
 });
 
 test('Your week counts the mail that the account received', async ({page}) => {

@@ -1,5 +1,5 @@
 import type {ServerUrls} from 'dev/scripts/serverProcess';
-import type {Rule, RuleCreation} from 'src/apis/generatedApi';
+import type {Intray, Rule, RuleCreation} from 'src/apis/generatedApi';
 
 import {createJsonClient} from './jsonClient';
 import type {Mailbox} from './mailbox';
@@ -24,6 +24,7 @@ export async function signIn({apiUrl, fakesUrl}: ServerUrls, mailbox: Mailbox) {
   const api = createJsonClient(apiUrl, sessionToken);
   const control = createJsonClient(`${fakesUrl}/control`);
   const pushToken = `ExponentPushToken[${crypto.randomUUID()}]`;
+  const createRule = (rule: RuleCreation) => api.post<Rule>('/rules', rule);
 
   return {
     sessionToken,
@@ -35,7 +36,13 @@ export async function signIn({apiUrl, fakesUrl}: ServerUrls, mailbox: Mailbox) {
       await api.patch('/settings', {pushToken});
       await control.post('/idle');
     },
-    createRule: (rule: RuleCreation) => api.post<Rule>('/rules', rule),
+    createRule,
+    createDomainRule: (name: string, domain: string, targetIntray: Intray) =>
+      createRule({
+        name,
+        targetIntray,
+        conditions: [{field: 'fromDomain', value: domain}],
+      }),
     /** The pushes that the user sees, without silent badge updates. */
     getPushes: async () => {
       const pushes = await control.get<Push[]>(

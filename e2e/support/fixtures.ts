@@ -5,8 +5,8 @@ import {type ServerUrls, startServerProcess} from 'dev/scripts/serverProcess';
 
 import {type Account, signIn} from './account';
 import {type SharedClock, createSharedClock} from './clock';
-import {getTab} from './gestures';
 import {type JsonClient, createJsonClient} from './jsonClient';
+import {getTab} from './locators';
 import {type Mailbox, openMailbox} from './mailbox';
 
 type TestFixtures = {

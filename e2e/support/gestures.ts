@@ -1,4 +1,6 @@
-import type {FrameLocator, Locator, Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
+
+import {getButton} from './locators';
 
 const SWIPE_INSET = 40;
 
@@ -24,21 +26,6 @@ export async function swipeRow(
   await page.mouse.up();
 }
 
-export function getTab(
-  page: Page,
-  name: 'Now' | 'Daily' | 'Weekly' | 'Rules' | 'Settings',
-): Locator {
-  return page.getByRole('tab', {name: new RegExp(`^${name}`)});
-}
-
-export function getConsentPage(page: Page): FrameLocator {
-  return page.frameLocator('iframe[title="Google sign-in"]');
-}
-
-/** The rows of the visible list that contain `text`, or all of them. */
-export function getMessageRow(page: Page, text?: string): Locator {
-  return page
-    .getByRole('button')
-    .and(page.getByTestId('message-row'))
-    .filter({hasText: text});
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click();
 }

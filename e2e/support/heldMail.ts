@@ -8,12 +8,8 @@ export const SHOP_MESSAGE = {
 };
 
 /** Adds a Daily rule for SHOP_MESSAGE, delivers one, and returns its id. */
-export async function createHeldMessage({createRule, mailbox}: Account) {
-  await createRule({
-    name: 'Deliveries',
-    targetIntray: 'daily',
-    conditions: [{field: 'fromDomain', value: 'shop.test'}],
-  });
+export async function createHeldMessage({createDomainRule, mailbox}: Account) {
+  await createDomainRule('Deliveries', 'shop.test', 'daily');
   const {id} = await mailbox.deliverMessage(SHOP_MESSAGE);
   expect(await mailbox.getLabelNames(id)).not.toContain('INBOX');
   return id;

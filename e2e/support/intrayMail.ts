@@ -30,11 +30,7 @@ export function createTeamRule(
   account: Account,
   targetIntray: 'now' | 'daily',
 ) {
-  return account.createRule({
-    name: 'Team',
-    targetIntray,
-    conditions: [{field: 'fromDomain', value: 'team.test'}],
-  });
+  return account.createDomainRule('Team', 'team.test', targetIntray);
 }
 
 /** Waits until exactly the messages with `expectedSubjects` have the label in Gmail. */

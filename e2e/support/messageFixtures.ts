@@ -1,5 +1,5 @@
 import {test as base} from './fixtures';
-import {getMessageRow, getTab} from './gestures';
+import {getMessageRow, getTab} from './locators';
 import type {MessageInput} from './mailbox';
 
 type MessageFixtures = {
