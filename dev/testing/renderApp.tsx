@@ -15,6 +15,8 @@ import {createAppStore} from 'src/redux/store';
 import {type TestServices, createTestServices} from './createTestServices';
 import {simulateAppState, simulateNetwork} from './simulateDevice';
 
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
 type RenderAppOptions = {
   backend?: Backend;
   services?: Partial<TestServices>;
@@ -97,6 +99,11 @@ export const renderApp = async ({
     setOnline,
     setAppState,
     getStore: () => launch.store,
+    reopenApp: async () => {
+      await setAppState('background');
+      await setAppState('active');
+      await advanceTime(FLUSH_DURATION_MS);
+    },
     /** Keeps storage, the backend and the network state, as a cold start does. */
     restartApp: async () => {
       await launch.terminateApp();

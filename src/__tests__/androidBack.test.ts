@@ -1,7 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {fillField} from 'dev/testing/composeInteractions';
-import {openTab, pressButton} from 'dev/testing/interactions';
+import {fillField, openTab, pressButton} from 'dev/testing/interactions';
 import {renderApp} from 'dev/testing/renderApp';
 import {simulateBackButton} from 'dev/testing/simulateDevice';
 

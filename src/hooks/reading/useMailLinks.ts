@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Linking} from 'react-native';
+import {openURL} from 'expo-linking';
 
 import {useDeviceServices} from 'src/contexts/DeviceServicesContext';
 import {useToast} from 'src/contexts/ToastProvider';
@@ -17,7 +17,7 @@ export const useMailLinks = () => {
       } else if (/^mailto:/i.test(url)) {
         navigation.navigate('Compose', {mode: 'new', mailtoUrl: url});
       } else if (/^tel:/i.test(url)) {
-        await Linking.openURL(url);
+        await openURL(url);
       }
     } catch {
       showToast({message: 'This link couldn’t be opened'});

@@ -40,11 +40,9 @@ it('refetches when the network returns', async () => {
 });
 
 it('syncs the mailbox at launch and on each return to the foreground', async () => {
-  const {backend, setAppState} = await renderApp();
+  const {backend, reopenApp} = await renderApp();
 
-  await setAppState('background');
-  await setAppState('active');
-  await advanceTime(100);
+  await reopenApp();
 
   expect(backend.getRequests('POST /account/sync')).toHaveLength(2);
 });

@@ -1,5 +1,6 @@
+import {openSettings} from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import {Linking, Platform} from 'react-native';
+import {Platform} from 'react-native';
 
 import type {PushPermission, PushService} from '../push';
 import {
@@ -67,7 +68,7 @@ export const nativePush: PushService = {
     return mapPermission(await Notifications.requestPermissionsAsync());
   },
 
-  openSystemSettings: () => Linking.openSettings(),
+  openSystemSettings: openSettings,
 
   getToken: async () => {
     await Promise.all([registerChannels(), registerMessageCategory()]);

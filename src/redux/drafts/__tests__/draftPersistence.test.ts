@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen} from '@testing-library/react-native';
 
-import {fillField} from 'dev/testing/composeInteractions';
-import {pressButton} from 'dev/testing/interactions';
+import {fillField, pressButton} from 'dev/testing/interactions';
 import {
   PERSISTED_STATE_KEY,
+  type TestApp,
   advanceTime,
   readPersistedState,
   renderApp,
@@ -20,7 +20,7 @@ import {draftSaved, selectDrafts} from '../draftsSlice';
 const LONG_BODY = '長'.repeat(100_000);
 const DRAFT_IDS = ['a', 'b', 'c', 'd'];
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: TestApp;
 
 beforeEach(async () => {
   app = await renderApp();

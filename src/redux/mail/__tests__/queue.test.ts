@@ -95,19 +95,32 @@ describe('attempts', () => {
     expect(attemptCounts).toEqual([2, 3, 4]);
   });
 
-  it('drops an action after five rejections, with a toast, and restores its row', async () => {
-    const {backend} = await renderApp();
-    backend.setFault('serverError', {route: UPDATE_ROUTE});
-    await swipeRow('bank', 'right');
+  describe('an action that the server keeps rejecting', () => {
+    let backend: Backend;
 
-    await advanceTime(TOTAL_BACKOFF_MS);
+    beforeEach(async () => {
+      ({backend} = await renderApp());
+      backend.setFault('serverError', {route: UPDATE_ROUTE});
+      await swipeRow('bank', 'right');
+      await advanceTime(TOTAL_BACKOFF_MS);
+    });
 
-    expect(backend.getRequests(UPDATE_ROUTE)).toHaveLength(5);
-    expect(
-      screen.getByText('Couldn’t archive 1 email. Please try again.'),
-    ).toBeOnTheScreen();
-    expect(screen.getByText(BANK_SUBJECT)).toBeOnTheScreen();
-    expect(screen.getByText('3 unread')).toBeOnTheScreen();
+    it('is attempted five times', async () => {
+      await advanceTime(60_000);
+
+      expect(backend.getRequests(UPDATE_ROUTE)).toHaveLength(5);
+    });
+
+    it('is reported in a toast', () => {
+      expect(
+        screen.getByText('Couldn’t archive 1 email. Please try again.'),
+      ).toBeOnTheScreen();
+    });
+
+    it('is rolled back', () => {
+      expect(screen.getByText(BANK_SUBJECT)).toBeOnTheScreen();
+      expect(screen.getByText('3 unread')).toBeOnTheScreen();
+    });
   });
 
   it('continues with the next action after a dropped one', async () => {

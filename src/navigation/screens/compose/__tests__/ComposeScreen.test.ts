@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import type {Backend} from 'dev/backend/createBackend';
-import {
-  REPLY_TEXT,
-  fillField,
-  writeResponse,
-} from 'dev/testing/composeInteractions';
-import {pressButton} from 'dev/testing/interactions';
+import {REPLY_TEXT, writeResponse} from 'dev/testing/composeInteractions';
+import {fillField, pressButton} from 'dev/testing/interactions';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 
 const listSentBodies = (backend: Backend) =>

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {openURL} from 'expo-linking';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createContent} from 'dev/backend/fixtures/messageContents';
@@ -6,6 +7,8 @@ import {findMessage} from 'dev/backend/routes/messages';
 import {BackendError} from 'dev/backend/routing';
 import {pressButton} from 'dev/testing/interactions';
 import {renderApp} from 'dev/testing/renderApp';
+
+jest.mock('expo-linking', () => ({openURL: jest.fn()}));
 
 const MESSAGE_ROUTE = 'GET /messages/:id';
 
@@ -23,10 +26,15 @@ const pressLink = (url: string) =>
   );
 
 describe('content', () => {
-  it('shows the body and the rule that sorted the message', async () => {
+  it('shows the body', async () => {
     await openLeaseMessage();
 
     expect(screen.getByText(/The landlord agreed/)).toBeOnTheScreen();
+  });
+
+  it('names the rule that sorted the message', async () => {
+    await openLeaseMessage();
+
     expect(screen.getByText('Now · Replies to me')).toBeOnTheScreen();
   });
 
@@ -184,12 +192,21 @@ describe('links', () => {
     expect(await screen.findByText('landlord@alder.test')).toBeOnTheScreen();
   });
 
+  it('opens a tel link in the dialler', async () => {
+    await openLeaseMessage();
+
+    await pressLink('tel:+15550100');
+
+    expect(openURL).toHaveBeenCalledWith('tel:+15550100');
+  });
+
   it('ignores a link into an app', async () => {
     const {services} = await openLeaseMessage();
 
     await pressLink('stillpost://auth?code=1');
 
     expect(services.browser.openUrl).not.toHaveBeenCalled();
+    expect(openURL).not.toHaveBeenCalled();
   });
 });
 

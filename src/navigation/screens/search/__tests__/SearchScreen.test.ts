@@ -1,14 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createMessages} from 'dev/backend/fixtures/messages';
-import {pressButton} from 'dev/testing/interactions';
+import {fillField, pressButton} from 'dev/testing/interactions';
 import {LIST_ROUTE, renderMail, scrollToRow, swipeRow} from 'dev/testing/mail';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 
 const GMAIL_ROUTE = 'GET /gmail/messages';
 
-const typeQuery = (text: string) =>
-  fireEvent.changeText(screen.getByLabelText('Search mail'), text);
+const typeQuery = (text: string) => fillField('Search mail', text);
 
 const waitForResults = async () => {
   // The first pass ends the debounce; the second delivers the response.

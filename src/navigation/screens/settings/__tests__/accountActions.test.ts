@@ -1,14 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {openTab, pressButton} from 'dev/testing/interactions';
-import {renderApp} from 'dev/testing/renderApp';
+import {pressButton, renderTab} from 'dev/testing/interactions';
 import {queueMessageChange} from 'src/redux/mail/queueThunks';
-
-const renderSettings = async () => {
-  const app = await renderApp();
-  await openTab('Settings');
-  return app;
-};
 
 const confirmAction = async (rowLabel: string, confirmLabel: string) => {
   await pressButton(rowLabel);
@@ -17,7 +10,7 @@ const confirmAction = async (rowLabel: string, confirmLabel: string) => {
 
 describe('Remove sorting labels', () => {
   it('turns sorting off', async () => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await confirmAction('Remove sorting labels', 'Remove labels');
 
@@ -25,7 +18,7 @@ describe('Remove sorting labels', () => {
   });
 
   it('does nothing when cancelled', async () => {
-    const {backend} = await renderSettings();
+    const {backend} = await renderTab('Settings');
 
     await confirmAction('Remove sorting labels', 'Cancel');
 
@@ -33,7 +26,7 @@ describe('Remove sorting labels', () => {
   });
 
   it('is reversed by Resume', async () => {
-    await renderSettings();
+    await renderTab('Settings');
     await confirmAction('Remove sorting labels', 'Remove labels');
 
     await pressButton('Resume');
@@ -44,7 +37,7 @@ describe('Remove sorting labels', () => {
 
 describe('Sign out', () => {
   it('revokes the session and returns to Welcome', async () => {
-    const {backend} = await renderSettings();
+    const {backend} = await renderTab('Settings');
 
     await confirmAction('Sign out', 'Sign out');
 
@@ -53,7 +46,7 @@ describe('Sign out', () => {
   });
 
   it('says that sorting continues', async () => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await pressButton('Sign out');
 
@@ -61,7 +54,7 @@ describe('Sign out', () => {
   });
 
   it('counts the unsent actions', async () => {
-    const {getStore, setOnline} = await renderSettings();
+    const {getStore, setOnline} = await renderTab('Settings');
     await setOnline(false);
     await act(
       () =>
@@ -76,7 +69,7 @@ describe('Sign out', () => {
   });
 
   it('works offline after a second confirmation', async () => {
-    const {setOnline} = await renderSettings();
+    const {setOnline} = await renderTab('Settings');
     await setOnline(false);
 
     await confirmAction('Sign out', 'Sign out');
@@ -88,7 +81,7 @@ describe('Sign out', () => {
 
 describe('Delete account data', () => {
   it('warns that billing continues', async () => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await pressButton('Delete account data');
 
@@ -98,7 +91,7 @@ describe('Delete account data', () => {
   });
 
   it('deletes the account and returns to Welcome', async () => {
-    const {backend} = await renderSettings();
+    const {backend} = await renderTab('Settings');
 
     await confirmAction('Delete account data', 'Delete');
 
@@ -107,7 +100,7 @@ describe('Delete account data', () => {
   });
 
   it('stays in Settings when the request fails', async () => {
-    const {backend} = await renderSettings();
+    const {backend} = await renderTab('Settings');
     backend.setFault('serverError', {route: 'DELETE /account'});
 
     await confirmAction('Delete account data', 'Delete');

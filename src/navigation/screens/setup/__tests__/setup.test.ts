@@ -1,8 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {FAKE_PUSH_TOKEN, FakePush} from 'dev/services/FakePush';
-import {pressButton} from 'dev/testing/interactions';
+import {fillField, pressButton} from 'dev/testing/interactions';
 import {renderApp} from 'dev/testing/renderApp';
 
 const renderSetup = () => {
@@ -30,10 +30,7 @@ it('opens Now after the notification step', async () => {
 it('sends the chosen schedule and unmatched intray', async () => {
   const {backend, user} = await renderSetup();
 
-  await fireEvent.changeText(
-    screen.getByLabelText('Daily release time'),
-    '18:30',
-  );
+  await fillField('Daily release time', '18:30');
   await pressButton('Add another time');
   await user.press(screen.getByRole('radio', {name: 'Sunday'}));
   await user.press(screen.getByRole('radio', {name: 'Weekly'}));

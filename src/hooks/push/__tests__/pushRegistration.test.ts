@@ -47,11 +47,9 @@ describe('the push token', () => {
   it('is registered on the next return to the app after a failure', async () => {
     const backend = createBackend();
     backend.setFault('serverError', {route: 'PATCH /settings', count: 1});
-    const {setAppState} = await renderWithPush({token: NEW_TOKEN}, backend);
+    const {reopenApp} = await renderWithPush({token: NEW_TOKEN}, backend);
 
-    await setAppState('background');
-    await setAppState('active');
-    await advanceTime(100);
+    await reopenApp();
 
     expect(backend.state.settings.pushToken).toBe(NEW_TOKEN);
   });

@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {createMessage} from 'dev/backend/fixtures/messages';
 import {findMessage} from 'dev/backend/routes/messages';
 import {pressButton} from 'dev/testing/interactions';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {type TestApp, advanceTime, renderApp} from 'dev/testing/renderApp';
 import type {PushData} from 'src/helpers/pushData';
 import {connectionChanged} from 'src/redux/connectionSlice';
 import {signedOut} from 'src/redux/sessionSlice';
@@ -11,7 +11,7 @@ import type {PushAction} from 'src/services/push';
 
 const BANK_PUSH: PushData = {kind: 'message', messageId: 'bank'};
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: TestApp;
 
 beforeEach(async () => {
   app = await renderApp();
@@ -32,12 +32,6 @@ const respondToPush = async (data: PushData, action: PushAction) => {
     () => void push.sendResponse(push.presentNotification(data), action),
   );
   await advanceTime(500);
-};
-
-const reopenApp = async () => {
-  await app.setAppState('background');
-  await app.setAppState('active');
-  await advanceTime(100);
 };
 
 describe('a received push', () => {
@@ -166,13 +160,13 @@ describe('a notification', () => {
   it('is dismissed on return to the app when the silent push was lost', async () => {
     getBankMessage().archived = true;
 
-    await reopenApp();
+    await app.reopenApp();
 
     expect(getPresentedData()).toEqual([]);
   });
 
   it('stays while its message is unread', async () => {
-    await reopenApp();
+    await app.reopenApp();
 
     expect(getPresentedData()).toEqual([BANK_PUSH]);
   });
@@ -196,7 +190,7 @@ describe('the icon badge', () => {
   it('is corrected on return to the app', async () => {
     app.services.push.badgeCount = 9;
 
-    await reopenApp();
+    await app.reopenApp();
 
     expect(app.services.push.badgeCount).toBe(3);
   });

@@ -1,8 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
-import {openTab, pressButton, toggleSwitch} from 'dev/testing/interactions';
-import {renderApp} from 'dev/testing/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderTab,
+  toggleSwitch,
+} from 'dev/testing/interactions';
 import {createBackendWithoutRules} from 'dev/testing/ruleBackends';
 
 const MOVE_ROUTE = 'POST /rules/:id/held-matches/move';
@@ -11,19 +15,15 @@ const openEditor = async (
   buttonName: string | RegExp,
   backend = createBackend(),
 ) => {
-  await renderApp({backend});
-  await openTab('Rules');
+  await renderTab('Rules', backend);
   await pressButton(buttonName);
   return backend;
 };
 
 const writeSchoolRule = async (backend = createBackend()) => {
   await openEditor('New rule', backend);
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'School');
-  await fireEvent.changeText(
-    screen.getByLabelText('Sender’s address'),
-    'office@oakfield.test',
-  );
+  await fillField('Name', 'School');
+  await fillField('Sender’s address', 'office@oakfield.test');
   return backend;
 };
 

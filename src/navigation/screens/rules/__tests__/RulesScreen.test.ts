@@ -1,18 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {uniq} from 'es-toolkit';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createRule} from 'dev/backend/fixtures/rules';
-import {openTab, pressButton, toggleSwitch} from 'dev/testing/interactions';
+import {
+  openTab,
+  pressButton,
+  renderTab,
+  toggleSwitch,
+} from 'dev/testing/interactions';
 import {advanceTime, renderApp} from 'dev/testing/renderApp';
 import {createBackendWithoutRules} from 'dev/testing/ruleBackends';
+import * as ruleSummary from 'src/helpers/ruleSummary';
 
 const BANK_ROW_NAME = 'Bank, From harbor-bank.test, to Now';
-
-const renderRules = async (backend = createBackend()) => {
-  const app = await renderApp({backend});
-  await openTab('Rules');
-  return app;
-};
 
 const getBankSwitch = () => screen.getByRole('switch', {name: 'Bank'});
 
@@ -27,7 +28,7 @@ const moveBankRule = async (actionName: 'moveUp' | 'moveDown') => {
 
 describe('the list', () => {
   it('summarises a rule with the names of its Gmail labels', async () => {
-    await renderRules();
+    await renderTab('Rules');
 
     expect(
       await screen.findByText('Promotions or Social in Gmail'),
@@ -35,7 +36,7 @@ describe('the list', () => {
   });
 
   it('has an empty state', async () => {
-    await renderRules(createBackendWithoutRules());
+    await renderTab('Rules', createBackendWithoutRules());
 
     expect(screen.getByText('No rules yet.')).toBeOnTheScreen();
   });
@@ -43,7 +44,7 @@ describe('the list', () => {
   it('loads on retry after an error', async () => {
     const backend = createBackend();
     backend.setFault('serverError', {route: 'GET /rules'});
-    await renderRules(backend);
+    await renderTab('Rules', backend);
     backend.clearFaults();
 
     await pressButton('Try again');
@@ -63,7 +64,7 @@ describe('the list', () => {
 
 describe('a toggle', () => {
   it('is saved', async () => {
-    const {backend} = await renderRules();
+    const {backend} = await renderTab('Rules');
 
     await toggleSwitch('Bank');
 
@@ -73,8 +74,19 @@ describe('a toggle', () => {
     });
   });
 
+  it('re-renders no other row', async () => {
+    await renderTab('Rules');
+    // A row formats its summary once in each render.
+    const summarySpy = jest.spyOn(ruleSummary, 'formatRuleSummary');
+
+    await toggleSwitch('Bank');
+
+    const renderedRules = uniq(summarySpy.mock.calls.map(([rule]) => rule));
+    expect(renderedRules).toMatchObject([{name: 'Bank'}]);
+  });
+
   it('changes before the server responds', async () => {
-    const {backend} = await renderRules();
+    const {backend} = await renderTab('Rules');
     backend.setFault('timeout', {route: 'PATCH /rules/:id'});
 
     await toggleSwitch('Bank');
@@ -83,7 +95,7 @@ describe('a toggle', () => {
   });
 
   it('rolls back with a notice when it cannot be saved', async () => {
-    const {setOnline} = await renderRules();
+    const {setOnline} = await renderTab('Rules');
     await setOnline(false);
 
     await toggleSwitch('Bank');
@@ -98,7 +110,7 @@ describe('reordering with a screen reader', () => {
     ['moveUp', ['bank', 'codes', 'tools', 'promotions']],
     ['moveDown', ['codes', 'tools', 'bank', 'promotions']],
   ] as const)('saves the order after %s', async (actionName, expectedIds) => {
-    const {backend} = await renderRules();
+    const {backend} = await renderTab('Rules');
 
     await moveBankRule(actionName);
 
@@ -106,7 +118,7 @@ describe('reordering with a screen reader', () => {
   });
 
   it('restores the order when it cannot be saved', async () => {
-    const {setOnline} = await renderRules();
+    const {setOnline} = await renderTab('Rules');
     await setOnline(false);
 
     await moveBankRule('moveUp');
@@ -119,7 +131,7 @@ describe('enabling the first rule', () => {
   const enableFirstRule = async () => {
     const backend = createBackendWithoutRules();
     backend.state.rules = [createRule({enabled: false})];
-    await renderRules(backend);
+    await renderTab('Rules', backend);
     await toggleSwitch('Bank');
     return backend;
   };

@@ -2,8 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createWeekInsights} from 'dev/backend/fixtures/insights';
-import {openTab, pressButton} from 'dev/testing/interactions';
-import {renderApp} from 'dev/testing/renderApp';
+import {pressButton, renderTab} from 'dev/testing/interactions';
 import type {WeekInsights} from 'src/apis/generatedApi';
 
 const WEEK_ROUTE = 'GET /insights/week';
@@ -15,8 +14,7 @@ const createWeekBackend = (overrides: Partial<WeekInsights>) => {
 };
 
 const renderYourWeek = async (backend = createBackend()) => {
-  const app = await renderApp({backend});
-  await openTab('Rules');
+  const app = await renderTab('Rules', backend);
   await pressButton('Your week');
   return app;
 };

@@ -1,14 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {type Backend, createBackend} from 'dev/backend/createBackend';
 import {createRulePreview} from 'dev/backend/fixtures/rules';
 import {BackendError} from 'dev/backend/routing';
-import {openTab, pressButton} from 'dev/testing/interactions';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {fillField, pressButton, renderTab} from 'dev/testing/interactions';
+import {advanceTime} from 'dev/testing/renderApp';
 
 const openBankRule = async (backend = createBackend()) => {
-  const app = await renderApp({backend});
-  await openTab('Rules');
+  const app = await renderTab('Rules', backend);
   await pressButton(/^Bank,/);
   return app;
 };
@@ -17,9 +16,6 @@ const saveBankRule = async (backend: Backend) => {
   await pressButton('Save');
   return backend.state.rules.find(({id}) => id === 'bank');
 };
-
-const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 const addCondition = async (optionName: RegExp) => {
   await pressButton('Add condition');
@@ -103,7 +99,7 @@ describe('field errors', () => {
       'conditions.1.value': 'Enter the words to look for',
     });
 
-    await typeText('Name', 'Money');
+    await fillField('Name', 'Money');
 
     expect(screen.queryByText('Give this rule a name')).not.toBeOnTheScreen();
     expect(screen.getByText('Enter the words to look for')).toBeOnTheScreen();
@@ -141,8 +137,8 @@ describe('the preview', () => {
   it('is requested once for a burst of typing', async () => {
     const {backend} = await openBankRule();
 
-    await typeText('Sender’s domain', 'x');
-    await typeText('Sender’s domain', 'x.test');
+    await fillField('Sender’s domain', 'x');
+    await fillField('Sender’s domain', 'x.test');
     await advanceTime(500);
     await advanceTime(100);
 
@@ -154,7 +150,7 @@ describe('the preview', () => {
   it('shows no count while a value is missing', async () => {
     await openBankRule();
 
-    await typeText('Sender’s domain', '');
+    await fillField('Sender’s domain', '');
 
     expect(await screen.findByText(/^Finish the conditions/)).toBeOnTheScreen();
   });

@@ -2,27 +2,20 @@ import {screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createSuggestion} from 'dev/backend/fixtures/suggestions';
-import {openTab, pressButton} from 'dev/testing/interactions';
-import {renderApp} from 'dev/testing/renderApp';
+import {pressButton, renderTab} from 'dev/testing/interactions';
 
 const REASON = 'You opened 4 recent emails from Dana Okafor within 5 minutes.';
 
-const renderSuggestions = async (backend = createBackend()) => {
-  const app = await renderApp({backend});
-  await openTab('Rules');
-  return app;
-};
-
 describe('SuggestionsSection', () => {
   it('shows the reason and the match count', async () => {
-    await renderSuggestions();
+    await renderTab('Rules');
 
     expect(screen.getByText(REASON)).toBeOnTheScreen();
     expect(screen.getByText('Would have matched 9 emails')).toBeOnTheScreen();
   });
 
   it('replaces an accepted card with its rule', async () => {
-    await renderSuggestions();
+    await renderTab('Rules');
 
     await pressButton(/^Accept/);
 
@@ -34,7 +27,7 @@ describe('SuggestionsSection', () => {
     const backend = createBackend();
     backend.state.account.sortingState = 'noRules';
     backend.state.account.entitlement.status = 'none';
-    await renderSuggestions(backend);
+    await renderTab('Rules', backend);
 
     await pressButton(/^Accept/);
     await pressButton('Cancel');
@@ -43,7 +36,7 @@ describe('SuggestionsSection', () => {
   });
 
   it('accepts the suggestion with the changes made in the editor', async () => {
-    const {backend, user} = await renderSuggestions();
+    const {backend, user} = await renderTab('Rules');
 
     await pressButton(/^Edit suggestion/);
     await user.press(screen.getByRole('radio', {name: 'Weekly'}));
@@ -57,7 +50,7 @@ describe('SuggestionsSection', () => {
   });
 
   it('removes a dismissed card before the server responds', async () => {
-    const {backend} = await renderSuggestions();
+    const {backend} = await renderTab('Rules');
     backend.setFault('timeout', {route: 'POST /suggestions/:id/dismiss'});
 
     await pressButton(/^Dismiss suggestion/);
@@ -66,7 +59,7 @@ describe('SuggestionsSection', () => {
   });
 
   it('restores the card when the dismissal fails', async () => {
-    const {setOnline} = await renderSuggestions();
+    const {setOnline} = await renderTab('Rules');
     await setOnline(false);
 
     await pressButton(/^Dismiss suggestion/);
@@ -81,7 +74,7 @@ describe('SuggestionsSection', () => {
       createSuggestion('Jo Whitaker', 'jo@team.test'),
       createSuggestion('Kenji Mori', 'kenji@team.test'),
     );
-    await renderSuggestions(backend);
+    await renderTab('Rules', backend);
 
     await pressButton('Show 1 more suggestion');
 
@@ -91,7 +84,7 @@ describe('SuggestionsSection', () => {
   it('retries after a failed load', async () => {
     const backend = createBackend();
     backend.setFault('serverError', {route: 'GET /suggestions'});
-    await renderSuggestions(backend);
+    await renderTab('Rules', backend);
     backend.clearFaults();
 
     await pressButton('Retry');
