@@ -9,7 +9,7 @@ import {
 } from './routing';
 import {createSeedState} from './state';
 
-export type RecordedRequest = Omit<RouteRequest<unknown>, 'state'> & {
+type RecordedRequest = Omit<RouteRequest<unknown>, 'state'> & {
   /** The matching key of the route table. */
   route: string;
   headers: Record<string, string>;

@@ -7,9 +7,9 @@ export const FAULT_KINDS = [
   'timeout',
 ] as const;
 
-export type FaultKind = (typeof FAULT_KINDS)[number];
+type FaultKind = (typeof FAULT_KINDS)[number];
 
-export type FaultOptions = {
+type FaultOptions = {
   /** A key of the route table. By default, every route fails. */
   route?: string;
   /** The number of requests that fail. By default, all until the fault is cleared. */

@@ -4,7 +4,7 @@ import type {ComponentType} from 'react';
 import Screen from 'src/components/ui/Screen';
 import SheetProvider from 'src/contexts/SheetProvider';
 import {useConnectionMonitor} from 'src/hooks/connection/useConnectionMonitor';
-import {type AuthState, selectAuthState} from 'src/redux/accountSlice';
+import {type AuthStatus, selectAuthStatus} from 'src/redux/accountSlice';
 import {useAppSelector} from 'src/redux/hooks';
 import {useNavigationTheme} from 'src/theme';
 
@@ -14,7 +14,7 @@ import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 import AccountLoadingScreen from './screens/loading/AccountLoadingScreen';
 
-const CONTENT_BY_AUTH_STATE: Record<AuthState, ComponentType> = {
+const CONTENT_BY_AUTH_STATUS: Record<AuthStatus, ComponentType> = {
   // Reading storage takes a few frames, so only the background is drawn.
   restoring: Screen,
   signedOut: SignedOutNavigator,
@@ -26,13 +26,13 @@ const CONTENT_BY_AUTH_STATE: Record<AuthState, ComponentType> = {
 
 const RootNavigator = () => {
   const theme = useNavigationTheme();
-  const authState = useAppSelector(selectAuthState);
-  const Content = CONTENT_BY_AUTH_STATE[authState];
+  const authStatus = useAppSelector(selectAuthStatus);
+  const Content = CONTENT_BY_AUTH_STATUS[authStatus];
   useConnectionMonitor();
 
   // The key discards the previous state's open sheet and navigation history.
   return (
-    <SheetProvider key={authState}>
+    <SheetProvider key={authStatus}>
       <NavigationContainer theme={theme}>
         <Content />
       </NavigationContainer>

@@ -11,7 +11,7 @@ import {
 import {selectSettingsChanges} from './settingsChangesSlice';
 import type {RootState} from './store';
 
-export type AuthState =
+export type AuthStatus =
   'restoring' | 'signedOut' | 'loading' | 'setup' | 'reconnect' | 'signedIn';
 
 /** The server's latest responses, persisted so that a cold start works offline. */
@@ -71,7 +71,7 @@ export const selectSettings = createSelector(
     ),
 );
 
-export const selectAuthState = (state: RootState): AuthState => {
+export const selectAuthStatus = (state: RootState): AuthStatus => {
   const {account, settings} = state.account;
   if (!selectIsSessionRestored(state)) return 'restoring';
   if (!selectSessionToken(state)) return 'signedOut';

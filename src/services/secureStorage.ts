@@ -1,4 +1,4 @@
-export type SecureStorageKey = 'sessionToken';
+type SecureStorageKey = 'sessionToken';
 
 export type SecureStorageService = {
   getItem: (key: SecureStorageKey) => Promise<string | null>;

@@ -1,4 +1,4 @@
-import {type ComponentRef, type Ref, useState} from 'react';
+import {useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
 import Text from 'src/components/ui/Text';
@@ -18,7 +18,6 @@ type TextFieldProps = TextInputProps & {
   /** Keeps `label` as the accessible name without displaying it. */
   hideLabel?: boolean;
   error?: string;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 };
 
 const TextField = ({

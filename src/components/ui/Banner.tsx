@@ -1,7 +1,6 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import Button from 'src/components/buttons/Button';
-import IconButton from 'src/components/buttons/IconButton';
 import Touchable from 'src/components/buttons/Touchable';
 import {
   type IconName,
@@ -21,9 +20,8 @@ type BannerProps = {
   icon?: IconName;
   tone?: Tone;
   action?: {label: string; onPress: () => void; busy?: boolean};
-  /** Makes the whole banner a button. Not to be combined with `action` or `onDismiss`. */
+  /** Makes the whole banner a button. Not to be combined with `action`. */
   onPress?: () => void;
-  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -34,7 +32,6 @@ const Banner = ({
   tone = 'warning',
   action,
   onPress,
-  onDismiss,
   style,
 }: BannerProps) => {
   const backgroundColor = useTheme().tones[tone].background;
@@ -80,17 +77,6 @@ const Banner = ({
           variant={description ? 'raised' : 'text'}
           style={description ? undefined : styles.flushControl}
         />
-      )}
-      {onDismiss && (
-        <View style={styles.flushControl}>
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            size={18}
-            color="textSecondary"
-            onPress={onDismiss}
-          />
-        </View>
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import {
   restoreSubscription,
 } from 'src/redux/purchaseThunks';
 
-export type PurchaseOperation = 'buy' | 'restore';
+type PurchaseOperation = 'buy' | 'restore';
 
 type PurchaseState = {
   activeOperation?: PurchaseOperation;

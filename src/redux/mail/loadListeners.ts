@@ -2,7 +2,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 
 import {isNetworkError} from 'src/apis/apiErrors';
 import {generatedApi} from 'src/apis/generatedApi';
-import {selectAuthState} from 'src/redux/accountSlice';
+import {selectAuthStatus} from 'src/redux/accountSlice';
 import {selectIsActiveAndOnline} from 'src/redux/connectionSlice';
 import type {AppStartListening, RootState} from 'src/redux/store';
 
@@ -26,7 +26,7 @@ const {syncAccount, updateSettings, removeLabels, resumeSorting} =
   generatedApi.endpoints;
 
 const selectIsSignedIn = (state: RootState) =>
-  selectAuthState(state) === 'signedIn';
+  selectAuthStatus(state) === 'signedIn';
 
 export const selectCanRefreshMail = (state: RootState): boolean =>
   selectIsSignedIn(state) && selectIsActiveAndOnline(state);

@@ -1,6 +1,6 @@
 import type {ListenerEffectAPI} from '@reduxjs/toolkit';
 
-import {selectAuthState} from 'src/redux/accountSlice';
+import {selectAuthStatus} from 'src/redux/accountSlice';
 import {selectIsOnline} from 'src/redux/connectionSlice';
 import type {AppDispatch, AppStartListening, RootState} from 'src/redux/store';
 
@@ -12,7 +12,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 /** The head of the queue, unless the app is offline or the account cannot be used. */
 const selectReplayableAction = (state: RootState) =>
-  selectIsOnline(state) && selectAuthState(state) === 'signedIn'
+  selectIsOnline(state) && selectAuthStatus(state) === 'signedIn'
     ? selectPendingActions(state)[0]
     : undefined;
 

@@ -81,7 +81,7 @@ export const selectIntrayMessages = (
   intray: Intray,
 ): Message[] => listSelectors[intray](state);
 
-export const selectIntraySummaries = createSelector(
+const selectIntraySummaries = createSelector(
   [selectConfirmedSummaries, selectPendingActions],
   (summaries, actions) =>
     summaries &&
