@@ -33,15 +33,12 @@ export interface EnqueueOptions {
   priority?: number;
 }
 
-function adaptTransaction(manager: EntityManager | undefined): Db | undefined {
-  const queryRunner = manager?.queryRunner;
-  return (
-    queryRunner && {
-      executeSql: async (text, values) => ({
-        rows: (await queryRunner.query(text, values, true)).records,
-      }),
-    }
-  );
+/** In a transaction, PostgreSQL delivers the notification at the commit. */
+async function notifyWorkers(db: Db, queue: Queue): Promise<void> {
+  await db.executeSql('SELECT pg_notify($1, $2)', [
+    NOTIFICATION_CHANNEL,
+    queue.name,
+  ]);
 }
 
 @Injectable()
@@ -120,21 +117,18 @@ export class JobQueue
     payload: JobPayload,
     {manager, priority = 0}: EnqueueOptions = {},
   ): Promise<void> {
-    const options = {
-      db: adaptTransaction(manager),
-      priority,
-      singletonKey: payload.accountId,
-    };
-    // `send` takes one statement, and adds nothing when a job is already waiting.
-    let isEnqueued =
-      (await this.boss.send(queue.name, payload, options)) !== null;
+    const db = this.getConnection(manager);
     // `upsert` locks the waiting job until the commit. It returns no job when a
     // worker took that job first, and that run would not see this transaction.
-    while (!isEnqueued) {
-      const {jobs} = await this.boss.upsert(queue.name, payload, options);
-      isEnqueued = jobs.length > 0;
+    let jobIds: string[] = [];
+    while (jobIds.length === 0) {
+      ({jobs: jobIds} = await this.boss.upsert(queue.name, payload, {
+        db,
+        priority,
+        singletonKey: payload.accountId,
+      }));
     }
-    await this.notifyWorkers(queue.name, options.db);
+    await notifyWorkers(db, queue);
   }
 
   /** Adds a job for each account that has none waiting; a waiting job keeps its priority. */
@@ -151,16 +145,16 @@ export class JobQueue
       singletonKey: accountId,
       priority,
     }));
-    const db = adaptTransaction(manager);
+    const db = this.getConnection(manager);
     await this.boss.insert(queue.name, jobs, {db});
-    await this.notifyWorkers(queue.name, db);
+    await notifyWorkers(db, queue);
   }
 
   async deleteAccountJobs(
     manager: EntityManager,
     accountId: string,
   ): Promise<void> {
-    const db = adaptTransaction(manager);
+    const db = this.getConnection(manager);
     for (const {name} of await this.boss.getQueues()) {
       const jobs = await this.boss.findJobs(name, {data: {accountId}, db});
       if (jobs.length > 0) {
@@ -173,14 +167,14 @@ export class JobQueue
     }
   }
 
-  /** In a transaction, PostgreSQL delivers the notification at the commit. */
-  private async notifyWorkers(
-    queueName: string,
-    db = this.boss.getDb(),
-  ): Promise<void> {
-    await db.executeSql('SELECT pg_notify($1, $2)', [
-      NOTIFICATION_CHANNEL,
-      queueName,
-    ]);
+  /** Outside a transaction, the explicit connection keeps pg-boss from opening one for each call. */
+  private getConnection(manager: EntityManager | undefined): Db {
+    const queryRunner = manager?.queryRunner;
+    return {
+      executeSql: async (text, values) =>
+        queryRunner
+          ? {rows: (await queryRunner.query(text, values, true)).records}
+          : this.boss.getDb().executeSql(text, values),
+    };
   }
 }

@@ -1,11 +1,5 @@
 import {uniq} from 'es-toolkit';
-import {
-  And,
-  type FindOperator,
-  Like,
-  Raw,
-  type SelectQueryBuilder,
-} from 'typeorm';
+import {And, Like, type SelectQueryBuilder} from 'typeorm';
 
 import type {Message} from './message.entity.js';
 import {normalizeSearchText} from './normalize-search-text.js';
@@ -13,34 +7,18 @@ import {SearchEntry} from './search-entry.entity.js';
 
 type MessageQuery = SelectQueryBuilder<Message>;
 
-const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 const RECENT_MESSAGE_COUNT = 500;
 
-function createLikePatterns(text: string): string[] {
-  return uniq(text.split(' ')).map(
+function createLikePatterns(query: string): string[] {
+  return uniq(normalizeSearchText(query).split(' ')).map(
     word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
   );
-}
-
-function createTextCondition(text: string): FindOperator<string> {
-  const conditions = createLikePatterns(text).map(pattern => Like(pattern));
-  if (!TRIGRAM_PATTERN.test(text)) {
-    // Redundant, but the character index serves it where the trigram index cannot.
-    conditions.push(
-      Raw(
-        column =>
-          `string_to_array(${column}, NULL) @> string_to_array(:text, NULL)`,
-        {text},
-      ),
-    );
-  }
-  return And(...conditions);
 }
 
 /** Tests the newest candidates one by one, which is quickest for a frequent word. */
 function createRecentMatchQuery(
   candidates: MessageQuery,
-  text: string,
+  patterns: string[],
 ): MessageQuery {
   const recentTimes = candidates
     .clone()
@@ -54,7 +32,7 @@ function createRecentMatchQuery(
     .andWhere(
       `(SELECT text FROM search_entry WHERE "accountId" = message.accountId AND "messageId" = message.id)
        LIKE ALL (:patterns)`,
-      {patterns: createLikePatterns(text)},
+      {patterns},
     );
 }
 
@@ -62,7 +40,7 @@ function createRecentMatchQuery(
 function createIndexedMatchQuery(
   candidates: MessageQuery,
   accountId: string,
-  text: string,
+  patterns: string[],
 ): MessageQuery {
   return candidates
     .clone()
@@ -71,7 +49,10 @@ function createIndexedMatchQuery(
         entries
           .select(['"messageId"', '"receivedAt"'])
           .from(SearchEntry, 'entry')
-          .where({accountId, text: createTextCondition(text)})
+          .where({
+            accountId,
+            text: And(...patterns.map(pattern => Like(pattern))),
+          })
           .orderBy({'entry.receivedAt': 'DESC', 'entry.messageId': 'DESC'}),
       'hit',
       'hit."messageId" = message.id',
@@ -88,13 +69,13 @@ export async function findMatchingMessages(
     rowCount,
   }: {accountId: string; query: string; rowCount: number},
 ): Promise<Message[]> {
-  const text = normalizeSearchText(query);
-  const recentMatches = await createRecentMatchQuery(candidates, text)
+  const patterns = createLikePatterns(query);
+  const recentMatches = await createRecentMatchQuery(candidates, patterns)
     .limit(rowCount)
     .getMany();
   return recentMatches.length === rowCount
     ? recentMatches
-    : createIndexedMatchQuery(candidates, accountId, text)
+    : createIndexedMatchQuery(candidates, accountId, patterns)
         .limit(rowCount)
         .getMany();
 }

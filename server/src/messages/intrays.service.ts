@@ -14,7 +14,11 @@ import type {
 } from './intray.dto.js';
 import type {MessageIntray, ScheduledIntray} from './intray.js';
 import {LISTED_MESSAGE} from './list-sections.js';
-import {mapMessage} from './message.dto.js';
+import {
+  MESSAGE_DTO_COLUMNS,
+  type MessageDtoRow,
+  mapMessage,
+} from './message.dto.js';
 import {Message} from './message.entity.js';
 
 const MAX_RELEASED_COUNT = 3000;
@@ -66,12 +70,25 @@ export class IntraysService {
     accountId: string,
     intray: ScheduledIntray,
   ): Promise<ReleasedMessagesDto> {
-    const messages = await this.dataSource.manager.find(Message, {
-      where: {accountId, intray, heldUntil: IsNull(), ...LISTED_MESSAGE},
-      order: {inLatestRelease: 'DESC', receivedAt: 'DESC'},
-      take: MAX_RELEASED_COUNT,
-    });
-    return {items: messages.map(mapMessage)};
+    const rows: MessageDtoRow[] = [];
+    // Each query follows an index. Rows are read raw, because entity hydration would dominate.
+    for (const inLatestRelease of [true, false]) {
+      const sectionRows = await this.dataSource
+        .createQueryBuilder(Message, 'message')
+        .select(MESSAGE_DTO_COLUMNS.map(column => `"${column}"`))
+        .where({
+          accountId,
+          intray,
+          inLatestRelease,
+          heldUntil: IsNull(),
+          ...LISTED_MESSAGE,
+        })
+        .orderBy('message.receivedAt', 'DESC')
+        .limit(MAX_RELEASED_COUNT - rows.length)
+        .getRawMany<MessageDtoRow>();
+      rows.push(...sectionRows);
+    }
+    return {items: rows.map(mapMessage)};
   }
 
   private countMessages(accountId: string): Promise<CountRow[]> {

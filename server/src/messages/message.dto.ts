@@ -35,7 +35,29 @@ export const messageSchema = z
   .meta({id: 'Message'});
 export type MessageDto = z.infer<typeof messageSchema>;
 
-function getSection(message: Message): MessageSection {
+/** The columns that `mapMessage` reads. */
+export const MESSAGE_DTO_COLUMNS = [
+  'id',
+  'threadId',
+  'fromName',
+  'fromAddress',
+  'subject',
+  'snippet',
+  'receivedAt',
+  'unread',
+  'intray',
+  'sortedIntray',
+  'placedByRuleId',
+  'placedByRuleName',
+  'heldUntil',
+  'inLatestRelease',
+  'archived',
+  'trashed',
+  'version',
+] as const;
+export type MessageDtoRow = Pick<Message, (typeof MESSAGE_DTO_COLUMNS)[number]>;
+
+function getSection(message: MessageDtoRow): MessageSection {
   if (message.intray === 'unsorted') {
     return 'paused';
   }
@@ -45,7 +67,7 @@ function getSection(message: Message): MessageSection {
   return message.inLatestRelease ? 'released' : 'earlier';
 }
 
-export function mapMessage(message: Message): MessageDto {
+export function mapMessage(message: MessageDtoRow): MessageDto {
   const moved = message.intray !== message.sortedIntray;
   return {
     id: message.id,

@@ -11,7 +11,6 @@ import {Message} from './message.entity.js';
   onDelete: 'CASCADE',
 })
 @Index('search_entry_trigram_index', {synchronize: false})
-@Index('search_entry_character_index', {synchronize: false})
 export class SearchEntry {
   @PrimaryColumn('uuid')
   accountId: string;
@@ -22,7 +21,7 @@ export class SearchEntry {
   @Column('timestamptz')
   receivedAt: Date;
 
-  /** Sender, subject and snippet after `normalizeSearchText`. Bytewise comparison makes indexing faster. */
-  @Column({type: 'text', collation: 'C'})
+  /** Sender, subject and snippet after `normalizeSearchText`. */
+  @Column('text')
   text: string;
 }

@@ -1,3 +1,5 @@
+import {memoize} from 'es-toolkit';
+
 import type {Message} from '../messages/message.entity.js';
 import type {Condition} from './condition.js';
 import {getAddressDomain, normalizeDomain} from './mail-domains.js';
@@ -38,6 +40,7 @@ export function compileRules<T extends OrderedRule>(
     .filter(rule => rule.enabled)
     .sort((first, second) => first.position - second.position)
     .map(rule => ({rule, predicate: compileCriteria(rule)}));
+  const normalizeFacts = createFactsNormalizer();
   return message => {
     const facts = normalizeFacts(message);
     return compiledRules.find(({predicate}) => predicate(facts))?.rule;
@@ -50,20 +53,26 @@ export function filterMatchingMessages<T extends MessageFacts>(
   messages: readonly T[],
 ): T[] {
   const predicate = compileCriteria(criteria);
+  const normalizeFacts = createFactsNormalizer();
   return messages.filter(message => predicate(normalizeFacts(message)));
 }
 
-function normalizeFacts(message: MessageFacts): NormalizedFacts {
-  return {
-    fromAddress: normalizeAddress(message.fromAddress),
-    fromDomains: new Set(listEnclosingDomains(message.fromAddress)),
+/** The returned function normalises each sender once. */
+function createFactsNormalizer(): (message: MessageFacts) => NormalizedFacts {
+  const getAddress = memoize(normalizeAddress);
+  const getDomains = memoize(
+    (address: string) => new Set(listEnclosingDomains(address)),
+  );
+  return message => ({
+    fromAddress: getAddress(message.fromAddress),
+    fromDomains: getDomains(message.fromAddress),
     subject: normalizeText(message.subject),
     receivedLabelIds: message.receivedLabelIds.map(normalizeText),
     toMeOnly: message.toMeOnly,
     threadIRepliedTo: message.threadIRepliedTo,
     senderIsPriorRecipient: message.senderIsPriorRecipient,
     containsSignInCode: message.containsSignInCode,
-  };
+  });
 }
 
 function normalizeAddress(address: string): string {

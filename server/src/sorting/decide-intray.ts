@@ -1,5 +1,5 @@
 import type {Message} from '../messages/message.entity.js';
-import {type MessageFacts, evaluateRules} from '../rules/evaluate-rules.js';
+import type {MessageFacts} from '../rules/evaluate-rules.js';
 import type {SortingContext} from './sorting-context.js';
 
 export type SortingDecision = Pick<
@@ -9,9 +9,9 @@ export type SortingDecision = Pick<
 
 export function decideIntray(
   ruleInputs: MessageFacts,
-  {rules, settings}: Pick<SortingContext, 'rules' | 'settings'>,
+  {findRule, settings}: Pick<SortingContext, 'findRule' | 'settings'>,
 ): SortingDecision {
-  const rule = evaluateRules(rules, ruleInputs);
+  const rule = findRule(ruleInputs);
   return {
     sortedIntray: rule?.targetIntray ?? settings.unmatchedIntray,
     placedByRuleId: rule?.id ?? null,

@@ -1,5 +1,6 @@
 import type {Account} from '../accounts/account.entity.js';
 import type {ScheduledIntray} from '../messages/intray.js';
+import type {MessageFacts} from '../rules/evaluate-rules.js';
 import type {Rule} from '../rules/rule.entity.js';
 import type {Settings} from '../settings/settings.entity.js';
 import type {Entitlement} from '../subscriptions/get-entitlement.js';
@@ -11,6 +12,8 @@ export interface SortingContext {
   settings: Settings;
   /** The enabled rules, by position. */
   rules: Rule[];
+  /** Returns the first of `rules` that matches. */
+  findRule: (message: MessageFacts) => Rule | undefined;
   entitlement: Entitlement;
   sortingState: SortingState;
   now: Date;

@@ -1,10 +1,11 @@
 import {Injectable} from '@nestjs/common';
-import {memoize} from 'es-toolkit';
+import {memoize, once} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
 import {Clock} from '../config/clock.js';
 import type {ScheduledIntray} from '../messages/intray.js';
+import {compileRules} from '../rules/evaluate-rules.js';
 import {Rule} from '../rules/rule.entity.js';
 import {Settings} from '../settings/settings.entity.js';
 import {getEntitlement} from '../subscriptions/get-entitlement.js';
@@ -36,10 +37,12 @@ export class SortingService {
       now,
     );
     const schedule = {...settings, timezone: account.timezone};
+    const getCompiledRules = once(() => compileRules(rules));
     return {
       account,
       settings,
       rules,
+      findRule: message => getCompiledRules()(message),
       entitlement,
       sortingState: getSortingState(account, entitlement, rules.length > 0),
       now,

@@ -26,12 +26,14 @@ export function findCandidateSenders(
     personalMessages.map(message => message.fromAddress),
   );
   const proposedAddresses = senders
+    .values()
     .map(sender => sender.fromAddress)
     .filter(
       address =>
         delayedAddresses.has(address) &&
         senderAddressSchema.safeParse(address).success,
-    );
+    )
+    .take(MAX_CONDITION_COUNT);
   const listedAddresses = [
     ...new Set([...chosenAddresses, ...proposedAddresses]),
   ].slice(0, MAX_CONDITION_COUNT);
