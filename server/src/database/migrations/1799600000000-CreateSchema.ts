@@ -169,6 +169,7 @@ export class CreateSchema1799600000000 implements MigrationInterface {
                 "messageId" text NOT NULL,
                 "receivedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "text" text NOT NULL,
+                "shortSubstringHashes" smallint array NOT NULL,
                 CONSTRAINT "PK_8e1be791fbcb3dca715596f9fd2" PRIMARY KEY ("accountId", "messageId")
             )
         `);
