@@ -1,24 +1,41 @@
 import {uniq} from 'es-toolkit';
-import {And, Like, type SelectQueryBuilder} from 'typeorm';
+import {
+  And,
+  ArrayContains,
+  type FindOptionsWhere,
+  Like,
+  type SelectQueryBuilder,
+} from 'typeorm';
 
+import {hashShortSubstrings} from './hash-short-substrings.js';
 import type {Message} from './message.entity.js';
 import {normalizeSearchText} from './normalize-search-text.js';
 import {SearchEntry} from './search-entry.entity.js';
 
 type MessageQuery = SelectQueryBuilder<Message>;
 
+const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 const RECENT_MESSAGE_COUNT = 500;
 
-function createLikePatterns(query: string): string[] {
-  return uniq(normalizeSearchText(query).split(' ')).map(
+function createLikePatterns(text: string): string[] {
+  return uniq(text.split(' ')).map(
     word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
   );
+}
+
+function createEntryCondition(text: string): FindOptionsWhere<SearchEntry> {
+  return {
+    text: And(...createLikePatterns(text).map(pattern => Like(pattern))),
+    ...(!TRIGRAM_PATTERN.test(text) && {
+      shortSubstringHashes: ArrayContains(hashShortSubstrings(text)),
+    }),
+  };
 }
 
 /** Tests the newest candidates one by one, which is quickest for a frequent word. */
 function createRecentMatchQuery(
   candidates: MessageQuery,
-  patterns: string[],
+  text: string,
 ): MessageQuery {
   const recentTimes = candidates
     .clone()
@@ -32,7 +49,7 @@ function createRecentMatchQuery(
     .andWhere(
       `(SELECT text FROM search_entry WHERE "accountId" = message.accountId AND "messageId" = message.id)
        LIKE ALL (:patterns)`,
-      {patterns},
+      {patterns: createLikePatterns(text)},
     );
 }
 
@@ -40,7 +57,7 @@ function createRecentMatchQuery(
 function createIndexedMatchQuery(
   candidates: MessageQuery,
   accountId: string,
-  patterns: string[],
+  text: string,
 ): MessageQuery {
   return candidates
     .clone()
@@ -51,7 +68,7 @@ function createIndexedMatchQuery(
           .from(SearchEntry, 'entry')
           .where({
             accountId,
-            text: And(...patterns.map(pattern => Like(pattern))),
+            ...createEntryCondition(text),
           })
           .orderBy({'entry.receivedAt': 'DESC', 'entry.messageId': 'DESC'}),
       'hit',
@@ -69,13 +86,13 @@ export async function findMatchingMessages(
     rowCount,
   }: {accountId: string; query: string; rowCount: number},
 ): Promise<Message[]> {
-  const patterns = createLikePatterns(query);
-  const recentMatches = await createRecentMatchQuery(candidates, patterns)
+  const text = normalizeSearchText(query);
+  const recentMatches = await createRecentMatchQuery(candidates, text)
     .limit(rowCount)
     .getMany();
   return recentMatches.length === rowCount
     ? recentMatches
-    : createIndexedMatchQuery(candidates, accountId, patterns)
+    : createIndexedMatchQuery(candidates, accountId, text)
         .limit(rowCount)
         .getMany();
 }

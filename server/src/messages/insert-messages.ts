@@ -1,6 +1,7 @@
 import type {EntityManager} from 'typeorm';
 
 import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
+import {hashShortSubstrings} from './hash-short-substrings.js';
 import {Message} from './message.entity.js';
 import {normalizeSearchText} from './normalize-search-text.js';
 import {SearchEntry} from './search-entry.entity.js';
@@ -8,13 +9,15 @@ import {SearchEntry} from './search-entry.entity.js';
 function createSearchEntry(message: Message): SearchEntry {
   const {accountId, id, receivedAt, fromName, fromAddress, subject, snippet} =
     message;
+  const text = normalizeSearchText(
+    `${fromName} ${fromAddress} ${subject} ${snippet}`,
+  );
   return {
     accountId,
     messageId: id,
     receivedAt,
-    text: normalizeSearchText(
-      `${fromName} ${fromAddress} ${subject} ${snippet}`,
-    ),
+    text,
+    shortSubstringHashes: hashShortSubstrings(text),
   };
 }
 

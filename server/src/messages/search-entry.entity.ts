@@ -11,6 +11,7 @@ import {Message} from './message.entity.js';
   onDelete: 'CASCADE',
 })
 @Index('search_entry_trigram_index', {synchronize: false})
+@Index('search_entry_short_substring_index', {synchronize: false})
 export class SearchEntry {
   @PrimaryColumn('uuid')
   accountId: string;
@@ -24,4 +25,8 @@ export class SearchEntry {
   /** Sender, subject and snippet after `normalizeSearchText`. */
   @Column('text')
   text: string;
+
+  /** `hashShortSubstrings` of `text`, for queries that are too short for the trigram index. */
+  @Column('smallint', {array: true})
+  shortSubstringHashes: number[];
 }
