@@ -17,9 +17,9 @@ export function formatCursor({
   return `${sectionIndex}.${receivedAt.getTime()}.${id}`;
 }
 
-export function parseCursor(cursor: string): ListCursor {
+export function parseCursor(cursor: string, sectionCount: number): ListCursor {
   const [, sectionIndex, receivedAtMs, id] = CURSOR_PATTERN.exec(cursor) ?? [];
-  if (!id) {
+  if (!id || Number(sectionIndex) >= sectionCount) {
     throw createValidationError({
       cursor: 'Expected the nextCursor of an earlier page',
     });

@@ -4,6 +4,7 @@ import {DataSource, In} from 'typeorm';
 import type {Account} from '../accounts/account.entity.js';
 import {ApiError} from '../common/api-error.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
+import {GmailError} from '../gmail/gmail-error.js';
 import {MessageImporter} from '../import/message-importer.js';
 import {isTriageLabelName} from '../triage/triage-label-names.js';
 import type {GmailLabelListDto} from './mailbox.dto.js';
@@ -53,11 +54,21 @@ export class MailboxService {
         pageSize: SEARCH_PAGE_SIZE,
       });
     const messageIds = page.messages.map(({id}) => id);
-    await this.messageImporter.importMessages(account.id, messageIds);
+    const {failedIds} = await this.messageImporter.importMessages(
+      account.id,
+      messageIds,
+    );
     const messages = await this.dataSource.manager.find(Message, {
       where: {accountId: account.id, id: In(messageIds)},
       order: {receivedAt: 'DESC'},
     });
+    if (messages.length === 0 && failedIds.length > 0) {
+      // An empty page would tell the user that the mail does not exist.
+      throw new GmailError(
+        'unavailable',
+        `Reading ${failedIds.length} search hits failed`,
+      );
+    }
     return {
       items: messages.map(mapMessage),
       nextCursor: page.nextPageToken ?? null,

@@ -33,9 +33,11 @@ export class MessagesService {
     request: MessageListQuery,
   ): Promise<MessagePageDto> {
     const {intray, query, limit} = request;
-    const cursor = request.cursor ? parseCursor(request.cursor) : undefined;
     const filter = createFilter(accountId, request);
     const sections = intray ? getSections(intray) : [{}];
+    const cursor = request.cursor
+      ? parseCursor(request.cursor, sections.length)
+      : undefined;
 
     // One row beyond `limit` shows that another page exists.
     const rows: (Message & ListCursor)[] = [];
