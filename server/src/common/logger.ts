@@ -3,22 +3,24 @@ import type {Params} from 'nestjs-pino';
 import type {Config} from '../config/config.js';
 
 /**
- * Serializers copy an allow-list of fields: headers, query strings and error
+ * Each copies an allow-list of fields: headers, query strings and error
  * properties (SQL parameters, provider responses) can hold tokens or mail text.
  */
+export const LOG_SERIALIZERS = {
+  req: ({method, url}: {method: string; url: string}) => ({
+    method,
+    path: url.split('?')[0],
+  }),
+  res: ({statusCode}: {statusCode: number}) => ({statusCode}),
+  err: ({name, message, stack}: Error) => ({name, message, stack}),
+};
+
 export function createLoggerOptions(config: Config): Params {
   return {
     pinoHttp: {
       level: config.logLevel,
       wrapSerializers: false,
-      serializers: {
-        req: ({method, url}: {method: string; url: string}) => ({
-          method,
-          path: url.split('?')[0],
-        }),
-        res: ({statusCode}: {statusCode: number}) => ({statusCode}),
-        err: ({name, message, stack}: Error) => ({name, message, stack}),
-      },
+      serializers: LOG_SERIALIZERS,
     },
   };
 }

@@ -160,9 +160,12 @@ describe('/rules/{id}', () => {
     await account.createTestRule(BANK_RULE);
     const {id} = await account.createTestRule(ANA_RULE);
 
-    const {status} = await account.api.patch(`/rules/${id}`, {name: 'Bank'});
+    const response = await account.api.patch(`/rules/${id}`, {name: 'Bank'});
 
-    expect(status).toBe(400);
+    expect(response).toMatchObject({
+      status: 400,
+      body: {fieldErrors: {name: 'You already have a rule with this name'}},
+    });
   });
 
   it('closes the gap that a deletion leaves', async () => {
@@ -233,9 +236,12 @@ describe('PUT /rules/order', () => {
     const {id} = await account.createTestRule(BANK_RULE);
     await account.createTestRule(ANA_RULE);
 
-    const {status} = await account.api.put('/rules/order', {ruleIds: [id, id]});
+    const response = await account.api.put('/rules/order', {ruleIds: [id, id]});
 
-    expect(status).toBe(400);
+    expect(response).toMatchObject({
+      status: 400,
+      body: {fieldErrors: {ruleIds: 'Your rules have changed. Try again.'}},
+    });
   });
 });
 

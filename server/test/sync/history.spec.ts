@@ -54,6 +54,16 @@ describe('reading history', () => {
     expect(account.getPushTitles()).toHaveLength(1);
   });
 
+  it("lists history from the stored cursor, not from a notification's id", async () => {
+    const cursor = String(account.mailbox.state.historyId);
+
+    await account.deliverMessage(NOW_MAIL);
+
+    expect(listCalls(account, 'history.list')[0]?.query).toMatchObject({
+      startHistoryId: cursor,
+    });
+  });
+
   it.each(['rateLimited', 'quotaExceeded', 'serverError'] as const)(
     'backs off and resumes after %s',
     async kind => {
