@@ -1,7 +1,9 @@
 import type {FetchBaseQueryError} from '@reduxjs/toolkit/query';
 
+import {readJsonItem} from 'src/helpers/storage';
 import {loadBody} from 'src/redux/bodies/bodyThunks';
-import type {AppDispatch} from 'src/redux/store';
+import {selectMessage} from 'src/redux/mail/selectors';
+import type {AppDispatch, AppThunk} from 'src/redux/store';
 
 import {type MessageDetail, generatedApi} from './generatedApi';
 
@@ -20,6 +22,23 @@ export const readingApi = generatedApi.injectEndpoints({
     }),
   }),
 });
+
+/** Reads a stored body into memory, so that the Message screen's first render has it. It never downloads. */
+export const preloadStoredBody =
+  (messageId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {services}) => {
+    const value = await readJsonItem<MessageDetail>(
+      services.bodyStorage,
+      messageId,
+    );
+    if (value && selectMessage(getState(), messageId)) {
+      dispatch(
+        readingApi.util.upsertQueryEntries([
+          {endpointName: 'loadMessage', arg: messageId, value},
+        ]),
+      );
+    }
+  };
 
 /** The server drops the row of a deleted message at the next sync, so both codes mean the same. */
 export const isMissingMessageCode = (errorCode: string | undefined): boolean =>

@@ -3,9 +3,11 @@ import {type RefObject, useMemo} from 'react';
 import {LayoutAnimation} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {preloadStoredBody} from 'src/apis/readingApi';
 import {useMessageActions} from 'src/hooks/messages/useMessageActions';
 import {useMoveSheet} from 'src/hooks/messages/useMoveSheet';
 import {useOpenMessage} from 'src/hooks/messages/useOpenMessage';
+import {useAppDispatch} from 'src/redux/hooks';
 
 const REMOVAL_ANIMATION = LayoutAnimation.create(
   180,
@@ -17,6 +19,7 @@ const REMOVAL_ANIMATION = LayoutAnimation.create(
 export const useRowActions = <Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
 ) => {
+  const dispatch = useAppDispatch();
   const openMessage = useOpenMessage();
   const {archiveMessages} = useMessageActions();
   const {openMoveSheet} = useMoveSheet();
@@ -30,6 +33,8 @@ export const useRowActions = <Item>(
     };
 
     return {
+      onPreload: (messageId: string) =>
+        void dispatch(preloadStoredBody(messageId)),
       onOpen: openMessage,
       onMove: (messageId: string) => openMoveSheet([messageId], animateRemoval),
       onArchive: (messageId: string) => {
@@ -37,5 +42,12 @@ export const useRowActions = <Item>(
         archiveMessages([messageId]);
       },
     };
-  }, [listRef, isMotionReduced, openMessage, archiveMessages, openMoveSheet]);
+  }, [
+    dispatch,
+    listRef,
+    isMotionReduced,
+    openMessage,
+    archiveMessages,
+    openMoveSheet,
+  ]);
 };

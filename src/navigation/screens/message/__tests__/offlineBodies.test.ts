@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createMessages} from 'dev/backend/fixtures/messages';
@@ -51,6 +51,34 @@ it('loads a body that is not stored when the connection returns', async () => {
   await setOnline(true);
 
   expect(await screen.findByText(/<p>Approved/)).toBeOnTheScreen();
+});
+
+describe('touching a row', () => {
+  const touchRow = async (name: RegExp) => {
+    await fireEvent(screen.getByRole('button', {name}), 'pressIn');
+    await advanceTime(50);
+  };
+
+  it('reads its stored body before the tap ends', async () => {
+    const {services} = await renderWithPrefetch();
+    await touchRow(/Lease renewal/);
+    const getItem = jest.spyOn(services.bodyStorage, 'getItem');
+
+    await fireEvent.press(screen.getByRole('button', {name: /Lease renewal/}));
+
+    expect(screen.getByText(/The landlord agreed/)).toBeOnTheScreen();
+    expect(getItem).not.toHaveBeenCalled();
+  });
+
+  it('does not download a body that is not stored', async () => {
+    const {backend} = await renderWithPrefetch();
+
+    await touchRow(/Q1 budget/);
+
+    expect(backend.getRequests('GET /messages/:id')).not.toContainEqual(
+      expect.objectContaining({params: {id: 'budget'}}),
+    );
+  });
 });
 
 it('stores only the newest 20 unread Now bodies', async () => {
