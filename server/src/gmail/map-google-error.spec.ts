@@ -16,7 +16,7 @@ describe('mapGmailError', () => {
     [429, 'rateLimitExceeded', 'Too many concurrent requests', 'rateLimited'],
     [503, 'backendError', 'Backend Error', 'unavailable'],
     [400, 'failedPrecondition', 'Precondition check failed.', 'unavailable'],
-    [400, 'failedPrecondition', 'Mail service not enabled', 'rejected'],
+    [400, 'failedPrecondition', 'Mail service not enabled', 'grantRevoked'],
     [400, 'invalidArgument', 'Invalid label: Label_7', 'invalidLabel'],
     [404, 'notFound', 'labelId not found', 'invalidLabel'],
     [404, 'notFound', 'Requested entity was not found.', 'notFound'],

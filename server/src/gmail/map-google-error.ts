@@ -75,8 +75,9 @@ function classifyGmailFailure(
   if (/invalid label|labelId not found/i.test(message)) {
     return 'invalidLabel';
   }
-  if (reason === 'failedPrecondition' && !/not enabled/i.test(message)) {
-    return 'unavailable';
+  if (reason === 'failedPrecondition') {
+    // An account whose Gmail is turned off has lost access, as after a revoked grant.
+    return /not enabled/i.test(message) ? 'grantRevoked' : 'unavailable';
   }
   if (status === 404) {
     return 'notFound';
