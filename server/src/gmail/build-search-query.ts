@@ -5,14 +5,12 @@ import type {MessageFilter} from './gmail.types.js';
 
 /** Builds the `q` parameter of `messages.list`. */
 export function buildSearchQuery({
-  query,
   text = '',
   receivedAfter,
 }: MessageFilter): string | undefined {
   // Gmail has no escape for a quotation mark, so one separates words like a space.
   const quotedWords = compact(text.split(/[\s"“”]+/)).map(word => `"${word}"`);
   const terms = compact([
-    query,
     ...quotedWords,
     receivedAfter && `after:${Math.floor(receivedAfter.getTime() / SECOND_MS)}`,
   ]);

@@ -23,8 +23,6 @@ export interface MessageMetadata extends MessageReference {
 export interface MessageFilter {
   /** A message must have all of these labels. */
   labelIds?: string[];
-  /** Gmail search syntax. */
-  query?: string;
   /** Words that must all occur. Search operators in them have no effect. */
   text?: string;
   receivedAfter?: Date;

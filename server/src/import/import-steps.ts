@@ -146,10 +146,11 @@ export class ImportSteps {
     accountId: string,
     items: ImportItem[],
   ): Promise<{delayMs: number}> {
-    const deferredIds = await this.messageImporter.importMessages(
+    const {failedIds, unsyncedIds} = await this.messageImporter.importMessages(
       accountId,
       items.map(item => item.messageId),
     );
+    const deferredIds = [...failedIds, ...unsyncedIds];
     const [retriedItems, finishedItems] = partition(
       items,
       item =>

@@ -9,7 +9,7 @@ import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import type {GmailClient} from '../gmail/gmail-client.js';
 import {isGmailError} from '../gmail/gmail-error.js';
 import type {MessageMetadata} from '../gmail/gmail.types.js';
-import {INBOX, SENT, SPAM, TRASH} from '../gmail/system-labels.js';
+import {DRAFT, INBOX, SENT, SPAM, TRASH} from '../gmail/system-labels.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
 import {insertMessages} from '../messages/insert-messages.js';
 import {Message} from '../messages/message.entity.js';
@@ -21,7 +21,7 @@ import {getImportPeriodStart} from './import-period.js';
 
 /** Together with the sync's reads, below the 30 at which Gmail starts to throttle. */
 const READ_CONCURRENCY = 14;
-const SKIPPED_LABEL_IDS = [SPAM, TRASH, 'DRAFT', 'CHAT'];
+const SKIPPED_LABEL_IDS = [SPAM, TRASH, DRAFT, 'CHAT'];
 
 function isReceivedMail({labelIds}: MessageMetadata): boolean {
   const isOnlySent = labelIds.includes(SENT) && !labelIds.includes(INBOX);
@@ -46,7 +46,7 @@ export class MessageImporter {
   async importMessages(
     accountId: string,
     messageIds: string[],
-  ): Promise<string[]> {
+  ): Promise<{failedIds: string[]; unsyncedIds: string[]}> {
     const account = await this.dataSource.manager.findOneByOrFail(Account, {
       id: accountId,
     });
@@ -56,7 +56,7 @@ export class MessageImporter {
       await this.findMissingIds(accountId, messageIds),
     );
     if (messages.length === 0) {
-      return failedIds;
+      return {failedIds, unsyncedIds: []};
     }
 
     const unsyncedIds = await this.fetchUnsyncedIds(gmail, account);
@@ -69,7 +69,7 @@ export class MessageImporter {
     if (unsyncedMessages.length > 0) {
       await enqueueSync(this.jobQueue, accountId);
     }
-    return [...failedIds, ...unsyncedMessages.map(({id}) => id)];
+    return {failedIds, unsyncedIds: unsyncedMessages.map(({id}) => id)};
   }
 
   private async findMissingIds(

@@ -104,6 +104,19 @@ describe('GET /gmail/messages', () => {
     },
   );
 
+  it('reports an outage, not an empty result, when no hit can be read', async () => {
+    const account = await createAccountWithOldMail([{subject: 'Lease'}]);
+    account.mailbox.faults.inject({
+      kind: 'serverError',
+      method: 'messages.get',
+    });
+
+    expect(await account.api.get('/gmail/messages?query=lease')).toMatchObject({
+      status: 503,
+      body: {code: 'gmail_unavailable'},
+    });
+  });
+
   it('requires Setup', async () => {
     const account = await server.createTestAccount({skipSetup: true});
 
