@@ -109,6 +109,7 @@ describe('GET /messages', () => {
     ['limit', 'all'],
     ['held', 'maybe'],
     ['cursor', 'page-2'],
+    ['cursor', '9.1.a'],
     ['cursor', '0.-99999999999999.a'],
   ])('refuses %s=%s', async (field, value) => {
     expect(await account.api.get(`/messages?${field}=${value}`)).toMatchObject({
