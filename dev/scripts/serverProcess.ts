@@ -4,7 +4,7 @@ import path from 'node:path';
 
 export type ServerUrls = {apiUrl: string; fakesUrl: string};
 
-export type ServerProcess = ServerUrls & {
+type ServerProcess = ServerUrls & {
   exited: Promise<void>;
   stop: () => Promise<void>;
 };

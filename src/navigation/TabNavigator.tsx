@@ -6,14 +6,14 @@ import Text from 'src/components/ui/Text';
 import {useTheme} from 'src/theme';
 
 import TabBarBackground from './TabBarBackground';
-import TabIcon from './TabIcon';
+import TabBarIcon from './TabBarIcon';
 import IntrayScreen from './screens/intray/IntrayScreen';
 import RulesScreen from './screens/rules/RulesScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
 import type {TabParamList} from './types';
 import {useIntrayTabOptions} from './useIntrayTabOptions';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 58;
 // Five labels share the screen's width.
 const MAX_LABEL_SCALE = 1.3;
 
@@ -46,7 +46,7 @@ const TabNavigator = () => {
         tabBarStyle: [styles.tabBar, {height}],
         tabBarBackground: () => <TabBarBackground />,
         tabBarIcon: ({focused}) => (
-          <TabIcon tabName={route.name} focused={focused} />
+          <TabBarIcon tabName={route.name} focused={focused} />
         ),
       })}>
       <Tab.Screen name="Now" component={IntrayScreen} options={nowOptions} />
@@ -69,6 +69,6 @@ const TabNavigator = () => {
 export default TabNavigator;
 
 const styles = StyleSheet.create({
-  tabBar: {position: 'absolute', elevation: 0},
+  tabBar: {position: 'absolute', paddingTop: 3, elevation: 0},
   label: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
 });

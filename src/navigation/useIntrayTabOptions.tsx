@@ -1,10 +1,11 @@
 import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 
+import type {Intray} from 'src/apis/generatedApi';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectUnreadCount} from 'src/redux/mail/selectors';
-import {INTRAY_NAMES, type Intray} from 'src/theme';
+import {INTRAY_NAMES} from 'src/theme';
 
-import TabIcon from './TabIcon';
+import TabBarIcon from './TabBarIcon';
 
 /** Adds the unread count to an intray's tab. */
 export const useIntrayTabOptions = (
@@ -17,7 +18,11 @@ export const useIntrayTabOptions = (
     tabBarAccessibilityLabel:
       unreadCount > 0 ? `${tabName}, ${unreadCount} unread` : tabName,
     tabBarIcon: ({focused}) => (
-      <TabIcon tabName={tabName} focused={focused} unreadCount={unreadCount} />
+      <TabBarIcon
+        tabName={tabName}
+        focused={focused}
+        unreadCount={unreadCount}
+      />
     ),
   };
 };

@@ -1,8 +1,8 @@
+import type {Intray} from 'src/apis/generatedApi';
+
 import type {IconName} from './icons';
 
-export const INTRAYS = ['now', 'daily', 'weekly'] as const;
-
-export type Intray = (typeof INTRAYS)[number];
+export const INTRAYS: readonly Intray[] = ['now', 'daily', 'weekly'];
 
 export const INTRAY_NAMES = {
   now: 'Now',

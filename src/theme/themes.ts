@@ -1,3 +1,5 @@
+import type {Intray} from 'src/apis/generatedApi';
+
 import {
   type ArtworkColors,
   type Colors,
@@ -6,7 +8,6 @@ import {
   lightArtworkColors,
   lightColors,
 } from './colors';
-import type {Intray} from './intrays';
 
 /** Names a foreground and a background colour with a contrast ratio of at least 4.5. */
 export type Tone = Intray | 'warning' | 'error' | 'neutral';

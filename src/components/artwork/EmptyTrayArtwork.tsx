@@ -1,6 +1,7 @@
 import {Circle, Path} from 'react-native-svg';
 
-import {type Intray, useTheme} from 'src/theme';
+import type {Intray} from 'src/apis/generatedApi';
+import {useTheme} from 'src/theme';
 
 import ArtworkCanvas from './shapes/ArtworkCanvas';
 import Tray from './shapes/Tray';

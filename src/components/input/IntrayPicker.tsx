@@ -1,12 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {
-  INTRAYS,
-  INTRAY_ICONS,
-  INTRAY_NAMES,
-  type Intray,
-  spacing,
-} from 'src/theme';
+import type {Intray} from 'src/apis/generatedApi';
+import {INTRAYS, INTRAY_ICONS, INTRAY_NAMES, spacing} from 'src/theme';
 
 import Chip from './Chip';
 

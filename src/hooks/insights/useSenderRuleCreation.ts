@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
 import {getErrorMessage} from 'src/apis/apiErrors';
+import type {Intray} from 'src/apis/generatedApi';
 import {useCreateRuleMutation, useDeleteRuleMutation} from 'src/apis/rulesApi';
 import {useToast} from 'src/contexts/ToastProvider';
 import {type Sender, createSenderDraft} from 'src/helpers/ruleDrafts';
 import {useFirstRuleNotice} from 'src/hooks/rules/useFirstRuleNotice';
-import {INTRAY_NAMES, type Intray} from 'src/theme';
+import {INTRAY_NAMES} from 'src/theme';
 
 /** Creates a rule for `sender` without the editor, and offers to undo it. */
 export const useSenderRuleCreation = (sender: Sender, targetIntray: Intray) => {

@@ -1,6 +1,7 @@
 import {Path} from 'react-native-svg';
 
-import {type Intray, useTheme} from 'src/theme';
+import type {Intray} from 'src/apis/generatedApi';
+import {useTheme} from 'src/theme';
 
 type TrayProps = {
   intray: Intray;

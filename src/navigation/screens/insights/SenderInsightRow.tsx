@@ -1,10 +1,10 @@
-import type {SenderInsight} from 'src/apis/generatedApi';
+import type {Intray, SenderInsight} from 'src/apis/generatedApi';
 import Button from 'src/components/buttons/Button';
 import Avatar from 'src/components/ui/Avatar';
 import ListRow from 'src/components/ui/ListRow';
 import {formatCount} from 'src/helpers/counts';
 import {useSenderRuleCreation} from 'src/hooks/insights/useSenderRuleCreation';
-import {INTRAY_NAMES, type Intray} from 'src/theme';
+import {INTRAY_NAMES} from 'src/theme';
 
 type SenderInsightRowProps = {
   sender: SenderInsight;

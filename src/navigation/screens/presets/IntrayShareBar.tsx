@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import type {Intray} from 'src/apis/generatedApi';
 import Text from 'src/components/ui/Text';
 import {formatNumber} from 'src/helpers/counts';
-import {INTRAYS, INTRAY_NAMES, type Intray, radii, useTheme} from 'src/theme';
+import {INTRAYS, INTRAY_NAMES, radii, useTheme} from 'src/theme';
 
 type IntrayShareBarProps = {counts: Record<Intray, number>};
 

@@ -1,20 +1,20 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
-import {openTab, pressButton, toggleSwitch} from 'dev/testing/interactions';
-import {advanceTime, renderApp} from 'dev/testing/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderTab,
+  toggleSwitch,
+} from 'dev/testing/interactions';
+import {advanceTime} from 'dev/testing/renderApp';
 import type {Settings} from 'src/apis/generatedApi';
 
-const renderSettings = async (settings: Partial<Settings> = {}) => {
+const renderSettings = (settings: Partial<Settings> = {}) => {
   const backend = createBackend();
   Object.assign(backend.state.settings, settings);
-  const app = await renderApp({backend});
-  await openTab('Settings');
-  return app;
+  return renderTab('Settings', backend);
 };
-
-const pickTime = (label: string, time: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), time);
 
 const getSwitch = (name: string) => screen.getByRole('switch', {name});
 
@@ -23,7 +23,7 @@ describe('release times', () => {
     const {backend} = await renderSettings();
 
     await pressButton(/^Daily release/);
-    await pickTime('Daily release time', '08:30');
+    await fillField('Daily release time', '08:30');
     await pressButton('Save');
 
     expect(backend.state.settings.dailyReleaseTime).toBe('08:30');
@@ -33,7 +33,7 @@ describe('release times', () => {
     const {backend} = await renderSettings();
 
     await pressButton(/^Daily release/);
-    await pickTime('Daily release time', '08:30');
+    await fillField('Daily release time', '08:30');
     await advanceTime(1000);
 
     expect(backend.state.settings.dailyReleaseTime).toBe('17:00');
@@ -44,7 +44,7 @@ describe('release times', () => {
 
     await pressButton(/^Weekly release/);
     await userEvent.press(screen.getByRole('radio', {name: 'Sunday'}));
-    await pickTime('Weekly release time', '09:00');
+    await fillField('Weekly release time', '09:00');
     await pressButton('Save');
 
     expect(screen.getByText('Sun 09:00')).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('release times', () => {
     const {backend} = await renderSettings({extraDailyReleaseTimes: ['09:00']});
 
     await pressButton(/^Daily release/);
-    await pickTime('Extra release time 1', '17:00');
+    await fillField('Extra release time 1', '17:00');
     await pressButton('Save');
 
     expect(backend.state.settings.extraDailyReleaseTimes).toEqual([]);
@@ -133,7 +133,7 @@ describe('notifications', () => {
     const {backend} = await renderSettings();
 
     await pressButton(/^Quiet hours/);
-    await pickTime('Quiet hours start', '21:30');
+    await fillField('Quiet hours start', '21:30');
     await pressButton('Save');
 
     expect(backend.state.settings).toMatchObject({
