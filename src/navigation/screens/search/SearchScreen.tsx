@@ -1,9 +1,14 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Message} from 'src/apis/generatedApi';
+import ListCell from 'src/components/messages/ListCell';
 import MessageRow from 'src/components/messages/MessageRow';
 import NextPageFooter from 'src/components/messages/NextPageFooter';
 import Screen from 'src/components/ui/Screen';
@@ -28,6 +33,13 @@ const SearchScreen = ({navigation}: SignedInScreenProps<'Search'>) => {
     listRef.current?.scrollToTop({animated: false});
   }, [search.query, search.scope]);
 
+  const renderItem = useCallback<ListRenderItem<Message>>(
+    ({item}) => (
+      <MessageRow message={item} showLocation onPress={openMessage} />
+    ),
+    [openMessage],
+  );
+
   return (
     <Screen
       header={
@@ -42,13 +54,12 @@ const SearchScreen = ({navigation}: SignedInScreenProps<'Search'>) => {
         ref={listRef}
         testID="search-list"
         data={search.messages}
-        renderItem={({item}) => (
-          <MessageRow message={item} showLocation onPress={openMessage} />
-        )}
+        renderItem={renderItem}
         keyExtractor={message => message.id}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        CellRendererComponent={ListCell}
         onEndReached={search.loadNextPage}
         ListEmptyComponent={<SearchEmptyState search={search} />}
         ListFooterComponent={
