@@ -3,6 +3,10 @@ export const lightColors = {
   surface: '#F5F6F8',
   /** Sheets and dialogs. */
   elevated: '#FFFFFF',
+  /** A button on a tinted background. */
+  raised: '#FFFFFF',
+  /** Chips and secondary buttons, on a screen or a sheet. */
+  control: '#F5F6F8',
   separator: '#E5E5E5',
   text: '#17181B',
   textSecondary: '#575D73',
@@ -40,6 +44,8 @@ export const darkColors: Colors = {
   background: '#111216',
   surface: '#1E2027',
   elevated: '#17181E',
+  raised: 'rgba(255, 255, 255, 0.13)',
+  control: 'rgba(190, 200, 240, 0.11)',
   separator: '#2C2F38',
   text: '#F4F5FA',
   textSecondary: '#A3A9BD',
@@ -58,9 +64,9 @@ export const darkColors: Colors = {
   errorTint: '#3B1B19',
   success: '#5DD177',
   onSuccess: '#111216',
-  lilac: '#3A1A2D',
+  lilac: '#2B1B38',
   periwinkle: '#23264A',
-  cream: '#33290F',
+  cream: '#29231D',
   toast: '#2C2F38',
   onToast: '#F4F5FA',
   toastAccent: '#FF86C6',

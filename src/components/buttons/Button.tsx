@@ -40,8 +40,8 @@ const VARIANT_COLORS: Record<
   {foreground: ColorName; background?: ColorName}
 > = {
   primary: {foreground: 'onPrimary', background: 'primary'},
-  secondary: {foreground: 'text', background: 'surface'},
-  raised: {foreground: 'text', background: 'background'},
+  secondary: {foreground: 'text', background: 'control'},
+  raised: {foreground: 'text', background: 'raised'},
   danger: {foreground: 'onPrimary', background: 'error'},
   text: {foreground: 'text'},
   accent: {foreground: 'accent'},

@@ -13,10 +13,9 @@ type CountBadgeProps = {
 const HEIGHT = 18;
 const DIGIT_WIDTH = 6;
 
-/** Renders nothing for a count of 0. The enclosing control's label must state the count. */
+/** The enclosing control's label must state the count. */
 const CountBadge = ({count, variant = 'accent'}: CountBadgeProps) => {
   const {colors} = useTheme();
-  if (count <= 0) return null;
 
   const label = formatBadgeCount(count);
   const width = HEIGHT + DIGIT_WIDTH * (label.length - 1);

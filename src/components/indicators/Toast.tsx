@@ -30,7 +30,7 @@ const Toast = ({
     <Animated.View
       role="alert"
       entering={FadeInDown.duration(160)}
-      style={styles.toast}>
+      style={[styles.toast, !action && !secondaryAction && styles.compact]}>
       <View style={styles.firstLine}>
         <Text variant="subject" color="onToast" style={styles.message}>
           {message}
@@ -66,12 +66,24 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 6px 16px -6px ${colors.scrim}`,
   },
+  // At full width, a toast without an action looks like a primary button.
+  compact: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sheet,
+  },
   firstLine: {flexDirection: 'row', alignItems: 'center'},
-  message: {flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14},
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
   action: {
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
   },
-  secondaryAction: {marginTop: -spacing.sm, paddingBottom: spacing.xs},
+  secondaryAction: {marginTop: -10, paddingTop: 10, paddingBottom: 14},
 }));

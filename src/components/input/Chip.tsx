@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: 40,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   compact: {paddingHorizontal: spacing.xs},
   selected: {backgroundColor: colors.primary},

@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   time: {fontWeight: '500', fontVariant: ['tabular-nums']},
 }));

@@ -23,6 +23,7 @@ type MessageRowProps = Pick<
   /** Defined only in selection mode, where the row is a checkbox. */
   selected?: boolean;
   onPress?: (message: Message) => void;
+  onPressIn?: () => void;
   onLongPress?: (message: Message) => void;
 };
 
@@ -33,6 +34,7 @@ const MessageRow = ({
   showLocation = false,
   selected,
   onPress,
+  onPressIn,
   onLongPress,
   ...accessibilityProps
 }: MessageRowProps) => {
@@ -45,14 +47,15 @@ const MessageRow = ({
   const isEmphasized = message.unread && !held;
   const textColor = held ? 'textSecondary' : 'text';
   const pressableRole = selected === undefined ? 'button' : 'checkbox';
+  // Voice control needs the visible text in its visible order.
   const labelParts = [
     isEmphasized && 'Unread',
     held && 'Waiting for release',
     sender,
-    subject,
     time,
-    tag?.label,
+    subject,
     message.snippet,
+    tag?.label,
   ];
 
   return (
@@ -65,6 +68,7 @@ const MessageRow = ({
       feedback="highlight"
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={onPress && (() => onPress(message))}
+      onPressIn={onPressIn}
       onLongPress={onLongPress && (() => onLongPress(message))}
       style={[
         styles.row,
@@ -83,7 +87,7 @@ const MessageRow = ({
             variant={isEmphasized ? 'bodyStrong' : 'body'}
             color={textColor}
             numberOfLines={1}
-            style={styles.fill}>
+            style={[styles.fill, !isEmphasized && styles.medium]}>
             {sender}
           </Text>
           <Text
@@ -97,7 +101,7 @@ const MessageRow = ({
           variant="subject"
           color={textColor}
           numberOfLines={1}
-          style={isEmphasized && styles.unreadSubject}>
+          style={isEmphasized && styles.medium}>
           {subject}
         </Text>
         <View style={styles.line}>
@@ -133,6 +137,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   lines: {flex: 1},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21},
   fill: {flex: 1},
-  unreadSubject: {fontWeight: '500'},
+  medium: {fontWeight: '500'},
   tag: {maxWidth: '55%'},
 }));

@@ -34,7 +34,9 @@ const ConfirmationDialog = ({
           <Text role="heading" variant="headline">
             {title}
           </Text>
-          <Text color="textSecondary">{message}</Text>
+          <Text variant="subject" color="textSecondary">
+            {message}
+          </Text>
         </ScrollView>
         <Button
           label={confirmLabel}

@@ -14,6 +14,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     height: 5,
     marginVertical: 10,
     borderRadius: radii.round,
-    backgroundColor: colors.separator,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.4,
   },
 }));

@@ -19,6 +19,8 @@ type BannerProps = {
   description?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Leaves the background untinted, for pastel screens. */
+  plain?: boolean;
   action?: {label: string; onPress: () => void; busy?: boolean};
   /** Makes the whole banner a button. Not to be combined with `action`. */
   onPress?: () => void;
@@ -30,11 +32,13 @@ const Banner = ({
   description,
   icon,
   tone = 'warning',
+  plain = false,
   action,
   onPress,
   style,
 }: BannerProps) => {
-  const backgroundColor = useTheme().tones[tone].background;
+  const {colors, tones} = useTheme();
+  const backgroundColor = plain ? colors.background : tones[tone].background;
   const containerStyle = [styles.banner, {backgroundColor}, style];
 
   const content = (

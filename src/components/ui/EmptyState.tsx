@@ -26,7 +26,7 @@ const EmptyState = ({artwork, title, description, action}: EmptyStateProps) => (
         </Text>
       ) : null}
     </View>
-    {action && <Button {...action} small />}
+    {action && <Button {...action} small style={styles.action} />}
   </View>
 );
 
@@ -38,7 +38,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
   },
-  text: {gap: 6},
+  text: {gap: 6, maxWidth: 280},
+  action: {minWidth: 148},
 });

@@ -3,15 +3,15 @@ import ErrorArtwork from 'src/components/artwork/ErrorArtwork';
 import EmptyState from './EmptyState';
 
 type ErrorStateProps = {
-  title?: string;
+  title: string;
   description?: string;
   busy?: boolean;
   onRetry: () => void;
 };
 
 const ErrorState = ({
-  title = 'This didn’t load',
-  description = 'Your mail is safe. Check your connection and try again.',
+  title,
+  description = 'Your mail is safe.\nCheck your connection and try again.',
   busy,
   onRetry,
 }: ErrorStateProps) => (

@@ -37,6 +37,10 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const isContentClipped =
+    !scrollable || contentHeight - viewportHeight > spacing.lg;
   const bottomInset = hasTabBar ? tabBarHeight : insets.bottom;
 
   useToastInset(footer ? footerHeight : bottomInset);
@@ -59,6 +63,8 @@ const Screen = ({
       {scrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[
             styles.scrollContent,
             padded && styles.padded,
@@ -74,6 +80,7 @@ const Screen = ({
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,
+            isContentClipped && {borderColor: colors.pressedOverlay},
             {paddingBottom: Math.max(bottomInset + spacing.sm, spacing.lg)},
           ]}>
           {footer}
@@ -93,5 +100,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
   },
 });

@@ -29,6 +29,7 @@ export default Tag;
 const styles = StyleSheet.create({
   tag: {
     flexShrink: 1,
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: 8,

@@ -31,6 +31,7 @@ const Text = ({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
+        styles.text,
         typography[variant],
         {color: colors[color]},
         centered && styles.centered,
@@ -43,5 +44,7 @@ const Text = ({
 export default Text;
 
 const styles = StyleSheet.create({
+  // Paper forces the layout's direction, which truncates right-to-left text at its start.
+  text: {writingDirection: 'auto'},
   centered: {textAlign: 'center'},
 });

@@ -6,6 +6,9 @@ describe('getInitials', () => {
     ['"élodie" (work)', 'ÉW'],
     ['🎉 Party Shop', 'PS'],
     ['山田太郎', '山'],
+    ['ليلى حداد', 'ل'],
+    ['The Morning Ledger', 'ML'],
+    ['Dr. Amara Nwosu', 'AN'],
   ])('abbreviates %s as %s', (name, expectedInitials) => {
     expect(getInitials(name)).toBe(expectedInitials);
   });

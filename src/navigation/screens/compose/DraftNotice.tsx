@@ -64,7 +64,6 @@ const DraftNotice = ({
   }
   return (
     <Banner
-      icon="alert-circle"
       title="Not sent. Your draft is saved."
       description={FAILURE_REASONS[errorCode]}
       action={retryAction}

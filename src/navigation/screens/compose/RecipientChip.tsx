@@ -54,7 +54,8 @@ export default RecipientChip;
 const useStyles = createThemedStyles(({colors, tones}) => ({
   target: {
     justifyContent: 'center',
-    maxWidth: '100%',
+    // Leaves room for the input on the same line.
+    maxWidth: '85%',
     minHeight: MIN_TARGET_SIZE,
   },
   chip: {

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import SheetOptionRow from 'src/components/sheets/SheetOptionRow';
 import Banner from 'src/components/ui/Banner';
 import {useSheet} from 'src/contexts/SheetProvider';
+import {useToast} from 'src/contexts/ToastProvider';
 import {formatCount} from 'src/helpers/counts';
 import {getSubject} from 'src/helpers/messages';
 import {
@@ -50,6 +51,7 @@ const describeDraft = ({status, to}: Draft): string => {
 const UnsentDraftsBanner = () => {
   const navigation = useNavigation();
   const {openSheet, closeSheet} = useSheet();
+  const {hideToast} = useToast();
   const drafts = useAppSelector(selectDrafts);
   const [firstDraft] = drafts;
   const status = STATUSES_BY_PRIORITY.find(candidate =>
@@ -61,6 +63,8 @@ const UnsentDraftsBanner = () => {
 
   const openDraft = (draftId: string) => {
     closeSheet();
+    // The editor shows the draft's status itself.
+    hideToast();
     navigation.navigate('Compose', {draftId});
   };
 

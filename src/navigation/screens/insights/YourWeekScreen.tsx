@@ -2,9 +2,9 @@ import {useGetWeekInsightsQuery} from 'src/apis/insightsApi';
 import RulesArtwork from 'src/components/artwork/RulesArtwork';
 import OfflineBar from 'src/components/indicators/OfflineBar';
 import EmptyState from 'src/components/ui/EmptyState';
+import QueryFallback from 'src/components/ui/QueryFallback';
 import Screen from 'src/components/ui/Screen';
 import StackHeader from 'src/components/ui/StackHeader';
-import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
 import type {SignedInScreenProps} from 'src/navigation/types';
 
 import WeekSummary from './WeekSummary';
@@ -20,7 +20,11 @@ const YourWeekScreen = ({navigation}: SignedInScreenProps<'YourWeek'>) => {
       scrollable
       padded
       header={<StackHeader title="Your week" onBack={navigation.goBack} />}>
-      {week ? <OfflineBar /> : <QueryFallback query={query} />}
+      {week ? (
+        <OfflineBar />
+      ) : (
+        <QueryFallback errorTitle="Your week didn’t load" query={query} />
+      )}
       {week && week.messageCount > 0 && <WeekSummary week={week} />}
       {week?.messageCount === 0 && (
         <EmptyState

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {Intray} from 'src/apis/generatedApi';
 import UnsentDraftsBanner from 'src/navigation/screens/compose/UnsentDraftsBanner';
 import EntitlementBanner from 'src/navigation/screens/paywall/EntitlementBanner';
-import PresetRulesCard from 'src/navigation/screens/presets/PresetRulesCard';
 import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import {spacing} from 'src/theme';
 
 import ImportProgressCard from './ImportProgressCard';
 import NextReleaseCard from './NextReleaseCard';
+import PresetOfferBanner from './PresetOfferBanner';
 import PushPermissionBanner from './PushPermissionBanner';
 import RefreshErrorBanner from './RefreshErrorBanner';
 
@@ -27,7 +27,7 @@ const IntrayBanners = ({intray, hasMessages}: IntrayBannersProps) => (
     {intray === 'now' && <EntitlementBanner urgentOnly />}
     {intray === 'now' && <PushPermissionBanner />}
     <ImportProgressCard />
-    {intray === 'now' && <PresetRulesCard />}
+    {intray === 'now' && hasMessages && <PresetOfferBanner />}
     {intray !== 'now' && <NextReleaseCard intray={intray} />}
   </View>
 );

@@ -18,7 +18,13 @@ const IntrayEmptyState = ({intray}: IntrayEmptyStateProps) => {
     useListStatus(intray);
 
   if (isOnline ? hasFailed : !isComplete) {
-    return <ErrorState busy={isRetrying} onRetry={retryLoad} />;
+    return (
+      <ErrorState
+        title="This list didn’t load"
+        busy={isRetrying}
+        onRetry={retryLoad}
+      />
+    );
   }
   if (isComplete) {
     return (

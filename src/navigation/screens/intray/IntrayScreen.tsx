@@ -9,6 +9,7 @@ import {useCallback, useMemo, useRef} from 'react';
 import {RefreshControl, StyleSheet} from 'react-native';
 
 import OfflineBar from 'src/components/indicators/OfflineBar';
+import ListCell from 'src/components/messages/ListCell';
 import NextPageFooter from 'src/components/messages/NextPageFooter';
 import Screen from 'src/components/ui/Screen';
 import {useIntrayList} from 'src/hooks/intray/useIntrayList';
@@ -16,6 +17,7 @@ import {useIntrayPolling} from 'src/hooks/intray/useIntrayPolling';
 import {useListStatus} from 'src/hooks/intray/useListStatus';
 import {useRowActions} from 'src/hooks/intray/useRowActions';
 import {useSelection} from 'src/hooks/intray/useSelection';
+import {usePresetOffer} from 'src/hooks/rules/usePresetOffer';
 import {TAB_INTRAYS} from 'src/navigation/tabIntrays';
 import type {TabScreenProps} from 'src/navigation/types';
 import {spacing, useTheme} from 'src/theme';
@@ -25,6 +27,7 @@ import IntrayEmptyState from './IntrayEmptyState';
 import IntrayHeader from './IntrayHeader';
 import IntrayRow from './IntrayRow';
 import IntraySectionHeader from './IntraySectionHeader';
+import PresetOffer from './PresetOffer';
 import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
@@ -42,6 +45,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
   const {messages, isRefreshing, loadNextPage, refreshList} =
     useIntrayList(intray);
   const {isComplete, isLoadingNextPage} = useListStatus(intray);
+  const presetOffer = usePresetOffer();
   const rowActions = useRowActions(listRef);
   const selection = useSelection(messages);
   const {isSelecting, selectedIds, toggleSelection} = selection;
@@ -73,6 +77,10 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
     [intray, isSelecting, selectedIds, toggleSelection, rowActions],
   );
 
+  if (intray === 'now' && presetOffer.isOffered && isComplete && !hasMessages) {
+    return <PresetOffer onDismiss={presetOffer.dismissOffer} />;
+  }
+
   return (
     <Screen
       hasTabBar
@@ -92,6 +100,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        CellRendererComponent={ListCell}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   spacer: {height: spacing.xs},
   header: {
     minHeight: MIN_TARGET_SIZE,
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: 0,
     paddingBottom: 0,

@@ -7,6 +7,7 @@ import {useTimeFormat} from 'src/hooks/time/useTimeFormat';
 import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
 import {queueRelease} from 'src/redux/mail/queueThunks';
 import {selectIntraySummary} from 'src/redux/mail/selectors';
+import {INTRAY_ICONS} from 'src/theme';
 
 type NextReleaseCardProps = {
   intray: ScheduledIntray;
@@ -33,6 +34,7 @@ const NextReleaseCard = ({intray}: NextReleaseCardProps) => {
   return (
     <Banner
       tone={intray}
+      icon={heldCount === 0 ? INTRAY_ICONS[intray] : undefined}
       title={`Next release at ${formatClockTime(nextReleaseAt)}`}
       description={
         isToday(nextReleaseAt)

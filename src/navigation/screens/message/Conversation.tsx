@@ -1,11 +1,13 @@
 import {memo, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Message} from 'src/apis/generatedApi';
 import {useGetConversationQuery} from 'src/apis/readingApi';
 import Button from 'src/components/buttons/Button';
+import Banner from 'src/components/ui/Banner';
 import Divider from 'src/components/ui/Divider';
 import {formatCount} from 'src/helpers/counts';
+import {spacing} from 'src/theme';
 
 import EarlierMessageRow from './EarlierMessageRow';
 
@@ -33,16 +35,13 @@ const Conversation = ({message: {id, threadId}}: ConversationProps) => {
     <View>
       <Divider />
       {error && !data && hasEarlierMessages && (
-        <>
-          <Button
-            small
-            variant="accent"
-            label="Earlier emails didn’t load. Try again"
-            busy={isFetching}
-            onPress={refetch}
-          />
-          <Divider />
-        </>
+        <Banner
+          tone="neutral"
+          icon="alert-circle"
+          title="Earlier emails didn’t load"
+          action={{label: 'Retry', onPress: refetch, busy: isFetching}}
+          style={styles.banner}
+        />
       )}
       {hiddenCount > 0 && (
         <>
@@ -66,3 +65,7 @@ const Conversation = ({message: {id, threadId}}: ConversationProps) => {
 };
 
 export default memo(Conversation);
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md},
+});

@@ -10,7 +10,7 @@ type LoadFailureNoticeProps = {error: unknown; onRetry: () => void};
 
 const LoadFailureNotice = ({error, onRetry}: LoadFailureNoticeProps) => {
   const errorCode = getErrorCode(error);
-  const action = {label: 'Try again', onPress: onRetry};
+  const action = {label: 'Retry', onPress: onRetry};
 
   if (isMissingMessageCode(errorCode)) {
     return (
@@ -35,7 +35,7 @@ const LoadFailureNotice = ({error, onRetry}: LoadFailureNoticeProps) => {
       <Banner
         icon="cloud-offline"
         title="You’re offline"
-        description="This email will load when you reconnect."
+        description="The rest of this email loads when you’re back online."
         action={action}
       />
     );

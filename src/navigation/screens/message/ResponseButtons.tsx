@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import Button from 'src/components/buttons/Button';
+import Chip from 'src/components/input/Chip';
 import type {ResponseMode} from 'src/helpers/drafts';
 import {spacing} from 'src/theme';
 
@@ -15,18 +15,14 @@ const ResponseButtons = ({messageId, canReplyAll}: ResponseButtonsProps) => {
   return (
     <View style={styles.row}>
       {canReplyAll && (
-        <Button
-          small
-          variant="text"
-          icon="people-outline"
+        <Chip
+          icon="people"
           label="Reply all"
           onPress={() => openCompose('replyAll')}
         />
       )}
-      <Button
-        small
-        variant="text"
-        icon="arrow-redo-outline"
+      <Chip
+        icon="arrow-redo"
         label="Forward"
         onPress={() => openCompose('forward')}
       />
@@ -37,6 +33,5 @@ const ResponseButtons = ({messageId, canReplyAll}: ResponseButtonsProps) => {
 export default ResponseButtons;
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the buttons' icons with the gutter.
-  row: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.lg},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -14,7 +14,7 @@ const PaywallNotice = ({kind}: PaywallNoticeProps) => {
     if (notice) AccessibilityInfo.announceForAccessibility(notice.title);
   }, [notice]);
 
-  return notice && <Banner {...notice} />;
+  return notice && <Banner plain {...notice} />;
 };
 
 export default PaywallNotice;

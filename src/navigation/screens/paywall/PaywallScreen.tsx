@@ -1,5 +1,3 @@
-import {useWindowDimensions} from 'react-native';
-
 import PaywallArtwork from 'src/components/artwork/PaywallArtwork';
 import OnboardingLayout from 'src/components/ui/OnboardingLayout';
 import StackHeader from 'src/components/ui/StackHeader';
@@ -8,20 +6,18 @@ import {getPaywallHeading, isSubscriptionOpen} from 'src/helpers/subscription';
 import {useAccount} from 'src/hooks/account/useAccount';
 import {useOffer} from 'src/hooks/subscription/useOffer';
 import type {SignedInScreenProps} from 'src/navigation/types';
+import {useIsShortWindow} from 'src/theme';
 
 import ManageSubscriptionButton from './ManageSubscriptionButton';
 import OfferActions from './OfferActions';
 import PaywallBenefits from './PaywallBenefits';
 import RenewalTerms from './RenewalTerms';
 
-// On a shorter screen the artwork would push the benefits under the footer.
-const MIN_ARTWORK_WINDOW_HEIGHT = 760;
-
 const PaywallScreen = ({navigation}: SignedInScreenProps<'Paywall'>) => {
   const {entitlement} = useAccount();
   const {offer, subscription, isReloading, reloadOffer} = useOffer();
   const {showToast} = useToast();
-  const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   const handleSubscribed = () => {
     showToast({message: 'You’re subscribed. Thank you!'});
@@ -35,7 +31,8 @@ const PaywallScreen = ({navigation}: SignedInScreenProps<'Paywall'>) => {
       header={
         <StackHeader backVariant="close" onBack={() => navigation.goBack()} />
       }
-      artwork={height >= MIN_ARTWORK_WINDOW_HEIGHT && <PaywallArtwork />}
+      // In a short window the artwork would push the benefits under the footer.
+      artwork={!isShortWindow && <PaywallArtwork />}
       footer={
         <>
           {subscription && isSubscriptionOpen(subscription) ? (

@@ -14,7 +14,7 @@ export const PAYWALL_NOTICES: Record<
   offline: {
     icon: 'cloud-offline',
     title: 'You’re offline',
-    description: 'Reconnect to start or manage a subscription.',
+    description: 'Subscriptions need a connection.',
   },
   serverError: {
     icon: 'alert-circle',
@@ -40,7 +40,7 @@ export const PAYWALL_NOTICES: Record<
   notFound: {
     icon: 'search',
     title: 'No subscription found',
-    description: 'Check that you’re using the store account that bought it.',
+    description: 'Check which store account you’re using.',
   },
   declined: {
     icon: 'alert-circle',

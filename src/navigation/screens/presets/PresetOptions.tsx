@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
+import QueryFallback from 'src/components/ui/QueryFallback';
 import type {PresetChoice} from 'src/hooks/rules/usePresets';
-import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
 import {spacing} from 'src/theme';
 
 import PresetRow from './PresetRow';
@@ -18,7 +18,12 @@ const PresetOptions = ({
     choice.previewQuery.data ?? {};
 
   if (!choice.presetsQuery.data)
-    return <QueryFallback query={choice.presetsQuery} />;
+    return (
+      <QueryFallback
+        errorTitle="The preset rules didn’t load"
+        query={choice.presetsQuery}
+      />
+    );
 
   return (
     <View style={styles.options}>

@@ -30,8 +30,8 @@ const HeldMailCard = () => {
     <Card variant="plain" style={styles.card}>
       <Text variant="subjectStrong">{formatTitle(heldCount)}</Text>
       <Text variant="secondary" color="textSecondary">
-        Waiting mail is safe in Gmail under Triage/Daily and Triage/Weekly.
-        Reconnect to get it back in your inbox.
+        Until you reconnect, waiting mail is safe in Gmail under Triage/Daily
+        and Triage/Weekly.
       </Text>
       <View style={styles.rows}>
         {messages.map(message => (

@@ -24,7 +24,7 @@ const ReconnectScreen = () => {
       background="cream"
       artwork={<ReconnectArtwork />}
       title="Reconnect Gmail"
-      subtitle={`Stillpost no longer has access to ${account.emailAddress}, so sorting has stopped. ${UNMUTE_GMAIL_ADVICE}`}
+      subtitle={`Stillpost no longer has access to ${account.emailAddress}, so sorting has stopped.`}
       footer={
         <>
           {refusal && (
@@ -48,6 +48,7 @@ const ReconnectScreen = () => {
           </View>
         </>
       }>
+      <Banner plain icon="notifications" title={UNMUTE_GMAIL_ADVICE} />
       <HeldMailCard />
     </OnboardingLayout>
   );

@@ -24,7 +24,7 @@ const LabelField = ({condition, error, onChange}: LabelFieldProps) => {
   const openLabelSheet = () =>
     openSheet({
       title: 'Gmail label',
-      subtitle: 'A message must have it as it arrives.',
+      subtitle: 'Matches mail that arrives with this label.',
       content: <LabelOptions selectedValue={labelId} onChange={onChange} />,
     });
 

@@ -1,5 +1,5 @@
 import {useListGmailLabelsQuery} from 'src/apis/rulesApi';
-import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
+import QueryFallback from 'src/components/ui/QueryFallback';
 
 import SheetOptionList from './SheetOptionList';
 
@@ -13,12 +13,17 @@ const LabelOptions = (props: LabelOptionsProps) => {
     refetchOnMountOrArgChange: true,
   });
 
-  if (!query.data) return <QueryFallback query={query} />;
+  if (!query.data)
+    return <QueryFallback errorTitle="Your labels didn’t load" query={query} />;
 
   return (
     <SheetOptionList
       {...props}
-      options={query.data.items.map(({id, name}) => ({value: id, title: name}))}
+      options={query.data.items.map(({id, name}) => ({
+        value: id,
+        title: name,
+        icon: 'pricetag',
+      }))}
     />
   );
 };

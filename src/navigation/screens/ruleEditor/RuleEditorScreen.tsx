@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useListRulesQuery} from 'src/apis/rulesApi';
 import RulesArtwork from 'src/components/artwork/RulesArtwork';
 import EmptyState from 'src/components/ui/EmptyState';
+import QueryFallback from 'src/components/ui/QueryFallback';
 import Screen from 'src/components/ui/Screen';
 import StackHeader from 'src/components/ui/StackHeader';
 import {EMPTY_RULE_DRAFT} from 'src/helpers/ruleDrafts';
-import QueryFallback from 'src/navigation/screens/rules/QueryFallback';
 import type {SignedInScreenProps} from 'src/navigation/types';
 
 import RuleEditor from './RuleEditor';
@@ -45,7 +45,7 @@ const RuleEditorScreen = ({
           description="Mail that it sorted still shows its name."
         />
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback errorTitle="This rule didn’t load" query={query} />
       )}
     </Screen>
   );

@@ -20,7 +20,8 @@ const RulePreviewCard = ({draft, source}: RulePreviewCardProps) => {
     return (
       <Banner
         icon="cloud-offline"
-        title="You’re offline. Previewing and saving need a connection."
+        title="You’re offline"
+        description="Previews and saving need a connection."
       />
     );
   }

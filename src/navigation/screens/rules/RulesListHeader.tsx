@@ -8,16 +8,16 @@ import SortingOffBanner from 'src/navigation/screens/settings/SortingOffBanner';
 import SuggestionsSection from 'src/navigation/screens/suggestions/SuggestionsSection';
 import {spacing} from 'src/theme';
 
-type RulesListHeaderProps = {hasRules: boolean};
+type RulesListHeaderProps = {hasRules: boolean; hasLoadError: boolean};
 
-const RulesListHeader = ({hasRules}: RulesListHeaderProps) => (
+const RulesListHeader = ({hasRules, hasLoadError}: RulesListHeaderProps) => (
   <View style={styles.header}>
     <View style={styles.banners}>
       <OfflineBar />
       <SortingOffBanner />
       <EntitlementBanner />
     </View>
-    <SuggestionsSection />
+    {!hasLoadError && <SuggestionsSection />}
     {hasRules && <SectionHeader title="My rules" />}
   </View>
 );

@@ -9,6 +9,7 @@ import type {Rule} from 'src/apis/generatedApi';
 import RulesArtwork from 'src/components/artwork/RulesArtwork';
 import IconButton from 'src/components/buttons/IconButton';
 import EmptyState from 'src/components/ui/EmptyState';
+import QueryFallback from 'src/components/ui/QueryFallback';
 import Screen from 'src/components/ui/Screen';
 import ScreenHeader from 'src/components/ui/ScreenHeader';
 import SettingsGroup from 'src/components/ui/SettingsGroup';
@@ -17,7 +18,6 @@ import {useRules} from 'src/hooks/rules/useRules';
 import type {TabScreenProps} from 'src/navigation/types';
 import {spacing} from 'src/theme';
 
-import QueryFallback from './QueryFallback';
 import RuleRow from './RuleRow';
 import RulesListHeader from './RulesListHeader';
 
@@ -52,7 +52,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
     />
   ) : (
     <View style={styles.fallback}>
-      <QueryFallback query={query} />
+      <QueryFallback errorTitle="Your rules didn’t load" query={query} />
     </View>
   );
 
@@ -62,7 +62,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
       header={
         <ScreenHeader title="Rules" subtitle="The first match wins">
           <IconButton
-            icon="bar-chart-outline"
+            icon="stats-chart-outline"
             label="Your week"
             size={22}
             onPress={() => navigation.navigate('YourWeek')}
@@ -83,7 +83,12 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
         renderItem={renderItem}
         // Without it, FlatList re-renders every cell whenever it renders.
         strictMode
-        ListHeaderComponent={<RulesListHeader hasRules={rules.length > 0} />}
+        ListHeaderComponent={
+          <RulesListHeader
+            hasRules={rules.length > 0}
+            hasLoadError={query.isError && !query.data}
+          />
+        }
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           <SettingsGroup>

@@ -24,15 +24,20 @@ const SuggestionCard = ({suggestion}: SuggestionCardProps) => {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Avatar name={senderName} address={senderAddress} />
-        <View style={styles.sender}>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {senderName}
-          </Text>
-          <Text variant="caption" color="textSecondary">
+        <View style={styles.fill}>
+          <View style={styles.nameLine}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+              {senderName}
+            </Text>
+            <Tag
+              label={`To ${INTRAY_NAMES[targetIntray]}`}
+              tone={targetIntray}
+            />
+          </View>
+          <Text variant="secondary" color="textSecondary">
             Would have matched {formatCount(matchCount, 'email')}
           </Text>
         </View>
-        <Tag label={`To ${INTRAY_NAMES[targetIntray]}`} tone={targetIntray} />
       </View>
       <Text variant="subject">{reason}</Text>
       <View style={styles.actions}>
@@ -67,7 +72,8 @@ export default SuggestionCard;
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  sender: {flex: 1},
+  fill: {flex: 1},
+  nameLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   acceptButton: {flexGrow: 1},
 });

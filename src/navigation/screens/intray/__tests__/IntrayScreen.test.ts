@@ -51,7 +51,7 @@ describe('rows', () => {
     await renderApp();
 
     const name =
-      'Unread, Harbor Bank, Confirm a $640 card payment, 09:38, Bank, Was this you at Alder Cycles?';
+      'Unread, Harbor Bank, 09:38, Confirm a $640 card payment, Was this you at Alder Cycles?, Bank';
     expect(screen.getByRole('button', {name})).toBeOnTheScreen();
   });
 
@@ -61,7 +61,7 @@ describe('rows', () => {
     ]);
 
     expect(
-      screen.getByRole('button', {name: /Unknown sender, \(no subject\)/}),
+      screen.getByRole('button', {name: /Unknown sender, .+, \(no subject\)/}),
     ).toBeOnTheScreen();
   });
 

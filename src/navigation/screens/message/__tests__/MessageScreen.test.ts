@@ -104,7 +104,7 @@ describe('failures', () => {
     const {backend} = await openLeaseMessage(createFailingBackend());
     backend.clearFaults();
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByText(/The landlord agreed/)).toBeOnTheScreen();
   });

@@ -7,7 +7,15 @@ import {createBackendWithoutRules} from 'dev/testing/ruleBackends';
 
 const CARD_TITLE = 'Start with these rules';
 
-const renderCard = async (backend = createBackendWithoutRules()) => {
+const createBackendWithEmptyNow = () => {
+  const backend = createBackendWithoutRules();
+  backend.state.messages = backend.state.messages.filter(
+    message => message.intray !== 'now',
+  );
+  return backend;
+};
+
+const renderCard = async (backend = createBackendWithEmptyNow()) => {
   const app = await renderApp({backend});
   await screen.findByText('Now 58');
   return app;
@@ -25,7 +33,7 @@ describe('the card in Now', () => {
   });
 
   it('updates as mail is imported', async () => {
-    const backend = createBackendWithoutRules();
+    const backend = createBackendWithEmptyNow();
     backend.state.account.importProgress = {
       importedCount: 412,
       totalCount: 900,
@@ -95,6 +103,25 @@ describe('the card in Now', () => {
     await restartApp();
 
     expect(screen.queryByText(CARD_TITLE)).not.toBeOnTheScreen();
+  });
+});
+
+describe('when Now has mail', () => {
+  beforeEach(async () => {
+    await renderApp({backend: createBackendWithoutRules()});
+    await screen.findByText('Harbor Bank');
+  });
+
+  it('leaves out the card', () => {
+    expect(screen.queryByText(CARD_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('opens the presets from a banner', async () => {
+    await pressButton('Start sorting with preset rules');
+
+    expect(
+      screen.getByRole('heading', {name: 'Preset rules'}),
+    ).toBeOnTheScreen();
   });
 });
 
