@@ -1,4 +1,4 @@
-import type {EntityManager} from 'typeorm';
+import {type EntityManager, EntityNotFoundError} from 'typeorm';
 
 import {Account} from './account.entity.js';
 
@@ -6,12 +6,16 @@ import {Account} from './account.entity.js';
  * Serialises transactions on one account's rows. Take it before any other row
  * lock, so that two transactions cannot deadlock.
  */
-export function lockAccount(
+export async function lockAccount(
   manager: EntityManager,
   accountId: string,
 ): Promise<Account> {
-  return manager.findOneOrFail(Account, {
-    where: {id: accountId},
-    lock: {mode: 'for_no_key_update'},
-  });
+  const [account] = await manager.query<Account[]>(
+    'SELECT * FROM account WHERE id = $1 FOR NO KEY UPDATE',
+    [accountId],
+  );
+  if (!account) {
+    throw new EntityNotFoundError(Account, {id: accountId});
+  }
+  return account;
 }

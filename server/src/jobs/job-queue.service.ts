@@ -58,6 +58,9 @@ export class JobQueue
     this.boss = new PgBoss({
       connectionString: config.databaseUrl,
       max: config.databasePoolSize,
+      // A database crash can then repeat a job, or lose one that a scheduled task
+      // enqueues again. Jobs that are enqueued in a transaction stay durable.
+      options: '-c synchronous_commit=off -c jit=off',
       schedule: false,
       superviseIntervalSeconds: 5,
       monitorIntervalSeconds: 5,

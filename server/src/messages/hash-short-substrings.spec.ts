@@ -4,7 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {hashShortSubstrings} from './hash-short-substrings.js';
 
 describe('hashShortSubstrings', () => {
-  it('gives a text every hash of any of its substrings', () => {
+  it('gives a text every hash of any of its substrings', async () => {
     const text = fc.string({
       unit: fc.oneof(
         fc.constant(' '),
@@ -12,7 +12,7 @@ describe('hashShortSubstrings', () => {
       ),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(text, text, text, (prefix, substring, suffix) => {
         expect(hashShortSubstrings(prefix + substring + suffix)).toEqual(
           expect.arrayContaining(hashShortSubstrings(substring)),

@@ -6,12 +6,10 @@ import type {Account} from '../accounts/account.entity.js';
 import {Clock} from '../config/clock.js';
 import type {ScheduledIntray} from '../messages/intray.js';
 import {compileRules} from '../rules/evaluate-rules.js';
-import {Rule} from '../rules/rule.entity.js';
-import {Settings} from '../settings/settings.entity.js';
 import {getEntitlement} from '../subscriptions/get-entitlement.js';
-import {Subscription} from '../subscriptions/subscription.entity.js';
 import {computeNextRelease} from '../triage/compute-next-release.js';
 import {getSortingState} from './get-sorting-state.js';
+import {loadSortingInputs} from './load-sorting-inputs.js';
 import type {SortingContext} from './sorting-context.js';
 
 @Injectable()
@@ -22,14 +20,10 @@ export class SortingService {
     manager: EntityManager,
     account: Account,
   ): Promise<SortingContext> {
-    const accountId = account.id;
-    const settings = await manager.findOneByOrFail(Settings, {accountId});
-    const subscription = await manager.findOneBy(Subscription, {accountId});
-    const rules = await manager.find(Rule, {
-      where: {accountId, enabled: true},
-      order: {position: 'ASC'},
-    });
-
+    const {settings, rules, subscription} = await loadSortingInputs(
+      manager,
+      account.id,
+    );
     const now = this.clock.now();
     const entitlement = getEntitlement(
       account.trialStartedAt,

@@ -7,6 +7,7 @@ import {SECOND_MS, addMilliseconds} from '../common/durations.js';
 import {Clock} from '../config/clock.js';
 import {ignoreGmailErrors, isGmailError} from '../gmail/gmail-error.js';
 import {INBOX} from '../gmail/system-labels.js';
+import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
 import {Message} from '../messages/message.entity.js';
 import {computeLabelModification} from '../triage/compute-label-modification.js';
 import {LabelChange} from '../triage/label-change.entity.js';
@@ -106,10 +107,9 @@ export class LabelWriterService {
 
     const writes: LabelWrite[] = [];
     const upToDateIds = new Set<string>();
-    for (const message of await manager.findBy(Message, {
-      accountId,
-      id: Any([...writableIds]),
-    })) {
+    for (const message of await findMessagesByIds(manager, accountId, [
+      ...writableIds,
+    ])) {
       const modification = computeLabelModification(
         message,
         account.triageLabelIds,

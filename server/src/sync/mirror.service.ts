@@ -3,6 +3,7 @@ import {partition, uniq} from 'es-toolkit';
 import {Any, type EntityManager} from 'typeorm';
 
 import type {MailboxChange} from '../gmail/gmail.types.js';
+import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
 import {isScheduledIntray} from '../messages/intray.js';
 import {Message} from '../messages/message.entity.js';
 import {PushService} from '../push/push.service.js';
@@ -107,10 +108,9 @@ export class MirrorService {
       change => change.messageId,
     );
     const writesByMessageId = Map.groupBy(writes, write => write.messageId);
-    const messages = await manager.findBy(Message, {
-      accountId: context.account.id,
-      id: Any([...changesByMessageId.keys()]),
-    });
+    const messages = await findMessagesByIds(manager, context.account.id, [
+      ...changesByMessageId.keys(),
+    ]);
     return messages.map(before => {
       const events =
         changesByMessageId.get(before.id)?.flatMap(toLabelEvents) ?? [];

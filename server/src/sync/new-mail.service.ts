@@ -4,6 +4,7 @@ import {Any, type EntityManager} from 'typeorm';
 
 import {INBOX, SENT} from '../gmail/system-labels.js';
 import {incrementAvoidedCount} from '../insights/increment-avoided-count.js';
+import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
 import {insertMessages} from '../messages/insert-messages.js';
 import {Message} from '../messages/message.entity.js';
 import {PushService} from '../push/push.service.js';
@@ -59,10 +60,11 @@ export class NewMailService {
     accountId: string,
     messages: NewMessage[],
   ): Promise<NewMessage[]> {
-    const storedRows = await manager.findBy(Message, {
+    const storedRows = await findMessagesByIds(
+      manager,
       accountId,
-      id: Any(messages.map(({metadata}) => metadata.id)),
-    });
+      messages.map(({metadata}) => metadata.id),
+    );
     const [replaceableRows, keptRows] = partition(
       storedRows,
       isUntouchedImport,

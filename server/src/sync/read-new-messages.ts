@@ -7,7 +7,8 @@ import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js'
 import {isGmailError} from '../gmail/gmail-error.js';
 import type {MailboxChange, MessageMetadata} from '../gmail/gmail.types.js';
 import {INBOX, SENT} from '../gmail/system-labels.js';
-import {Message} from '../messages/message.entity.js';
+import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
+import type {Message} from '../messages/message.entity.js';
 import {PendingRead} from './pending-read.entity.js';
 import type {SyncRun} from './sync-run.js';
 
@@ -121,10 +122,11 @@ async function excludeKnownMessages(
   if (reads.length === 0) {
     return [];
   }
-  const knownMessages = await run.reader.findBy(Message, {
-    accountId: run.account.id,
-    id: Any(reads.map(read => read.messageId)),
-  });
+  const knownMessages = await findMessagesByIds(
+    run.reader,
+    run.account.id,
+    reads.map(read => read.messageId),
+  );
   const knownMessagesById = new Map(
     knownMessages.map(message => [message.id, message]),
   );
