@@ -47,11 +47,14 @@ describe('WeekdayPicker', () => {
 
 describe('TextField', () => {
   it('announces its error to screen readers', async () => {
+    const announceMessage = jest.spyOn(
+      AccessibilityInfo,
+      'announceForAccessibility',
+    );
+
     await render(<TextField label="Name" error="Give the rule a name" />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Give the rule a name',
-    );
+    expect(announceMessage).toHaveBeenCalledWith('Give the rule a name');
   });
 
   it('exposes its error as an alert', async () => {

@@ -16,8 +16,7 @@ export const useDraftAutosave = () => {
   const scheduleSave = useMemo(
     () =>
       debounce(
-        (content: DraftContent) =>
-          dispatch(draftSaved({...content, savedAt: Date.now()})),
+        (content: DraftContent) => dispatch(draftSaved(content)),
         SAVE_DELAY_MS,
       ),
     [dispatch],

@@ -42,15 +42,20 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftsRestored: (_drafts, {payload}: PayloadAction<Draft[]>) => payload,
-    draftSaved: (drafts, {payload: content}: PayloadAction<SavedContent>) => {
-      const otherDrafts = drafts.filter(draft => draft.id !== content.id);
-      const draft: Draft = {
-        status: 'editing',
-        idempotencyKey: content.id,
-        ...findDraft(drafts, content.id),
-        ...content,
-      };
-      return isDraftEmpty(content) ? otherDrafts : [draft, ...otherDrafts];
+    draftSaved: {
+      prepare: (content: DraftContent) => ({
+        payload: {...content, savedAt: Date.now()},
+      }),
+      reducer: (drafts, {payload: content}: PayloadAction<SavedContent>) => {
+        const otherDrafts = drafts.filter(draft => draft.id !== content.id);
+        const draft: Draft = {
+          status: 'editing',
+          idempotencyKey: content.id,
+          ...findDraft(drafts, content.id),
+          ...content,
+        };
+        return isDraftEmpty(content) ? otherDrafts : [draft, ...otherDrafts];
+      },
     },
     draftStatusChanged: (
       drafts,

@@ -29,9 +29,7 @@ beforeEach(async () => {
 
 const saveDraft = async (id: string, body = 'Hello, Jo.') => {
   const content = {...createNewDraft(id, 'mailto:jo@team.test'), body};
-  await act(() =>
-    app.getStore().dispatch(draftSaved({...content, savedAt: Date.now()})),
-  );
+  await act(() => app.getStore().dispatch(draftSaved(content)));
   await advanceTime(100);
 };
 

@@ -19,7 +19,7 @@ import {selectPendingActions} from '../queueSlice';
 
 const BANK_SUBJECT = 'Confirm a $640 card payment';
 const TOTAL_BACKOFF_MS = 15_000;
-const DRAFT = {...createNewDraft('draft-1', 'mailto:jo@team.test'), savedAt: 0};
+const DRAFT = createNewDraft('draft-1', 'mailto:jo@team.test');
 
 const listUpdatedIds = (backend: Backend) =>
   backend.getRequests(UPDATE_ROUTE).map(request => request.params.id);
