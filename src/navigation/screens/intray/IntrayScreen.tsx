@@ -32,6 +32,9 @@ import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
 
+/** A long jump can mount dozens of rows at once, and FlashList would keep them all. */
+const MAX_RECYCLED_ROW_COUNT = 10;
+
 const getItemKey = (item: ListItem) => item.id;
 
 const getItemType = (item: ListItem) =>
@@ -101,6 +104,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         CellRendererComponent={ListCell}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={
