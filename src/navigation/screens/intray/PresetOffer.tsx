@@ -55,8 +55,12 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: spacing.lg,
     marginTop: spacing.sm,
-    paddingTop: spacing.xs,
   },
-  header: {flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.md,
+    marginEnd: -spacing.md,
+  },
   title: {flex: 1},
 });

@@ -66,5 +66,5 @@ const OfferActions = ({
 export default OfferActions;
 
 const styles = StyleSheet.create({
-  price: {justifyContent: 'center', minHeight: 36},
+  price: {justifyContent: 'center', minHeight: 28},
 });

@@ -55,5 +55,5 @@ const PaywallBenefits = () => {
 export default PaywallBenefits;
 
 const styles = StyleSheet.create({
-  benefits: {paddingHorizontal: spacing.md},
+  benefits: {marginBottom: -spacing.sm, paddingHorizontal: spacing.md},
 });

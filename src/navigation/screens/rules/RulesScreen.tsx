@@ -47,7 +47,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
     <EmptyState
       artwork={<RulesArtwork />}
       title="No rules yet."
-      description="Suggestions appear after about a week of mail."
+      description={'Suggestions appear after\nabout a week of mail.'}
       action={{label: 'Write a rule', onPress: openEditor}}
     />
   ) : (
@@ -62,7 +62,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
       header={
         <ScreenHeader title="Rules" subtitle="The first match wins">
           <IconButton
-            icon="stats-chart-outline"
+            icon="pie-chart-outline"
             label="Your week"
             size={22}
             onPress={() => navigation.navigate('YourWeek')}
