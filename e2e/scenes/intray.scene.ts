@@ -41,9 +41,9 @@ test.describe('Now', () => {
   test('swipe', async ({page}) => {
     await getMessageRow(page)
       .nth(2)
-      .hover({position: {x: 340, y: 40}});
+      .hover({position: {x: 130, y: 40}});
     await page.mouse.down();
-    await page.mouse.move(210, 340, {steps: 8});
+    await page.mouse.move(0, 340, {steps: 8});
     await expectText(page, /^Move$/);
   });
 

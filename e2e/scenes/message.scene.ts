@@ -10,7 +10,7 @@ import {
   test,
 } from './support';
 
-const CONTENT_PATH = '/messages/.+/content';
+const MESSAGE_PATH = '/messages/[^/]+';
 
 test.describe('with a body', () => {
   test.beforeEach(({openDemo}) => openDemo('Now'));
@@ -54,13 +54,13 @@ test.describe('without a body', () => {
   });
 
   test('loading', async ({page, interceptor}) => {
-    await interceptor.stallRequests(CONTENT_PATH);
+    await interceptor.stallRequests(MESSAGE_PATH);
     await openMessage(page, 'City Library');
     await expectLoading(page);
   });
 
   test('error', async ({page, interceptor}) => {
-    await interceptor.failRequests(CONTENT_PATH, 503, 'gmail_unavailable');
+    await interceptor.failRequests(MESSAGE_PATH, 503, 'gmail_unavailable');
     await openMessage(page, 'City Library');
     await expectText(page, 'This email didn’t load');
   });

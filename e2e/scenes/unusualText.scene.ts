@@ -26,15 +26,16 @@ const MESSAGES: MessageInput[] = [
     subject: '🎂 Cake at four 🎈🎈',
     text: 'Bring a fork 🍴 and tell nobody 🤫',
   },
-  {
-    from: '"山田 太郎" <yamada@summit.test>',
-    subject: '来週の打ち合わせの日程変更についてのご相談とお願い',
-    text: 'お世話になっております。来週の打ち合わせを木曜日に変更できますでしょうか。',
-  },
+  // Never the top row: axe takes the first joined letters that it meets for an icon font.
   {
     from: '"ليلى حداد" <layla@summit.test>',
     subject: 'تأكيد موعد الاجتماع يوم الخميس',
     text: 'مرحباً سام، هل يناسبك أن نلتقي يوم الخميس في الساعة العاشرة صباحاً؟',
+  },
+  {
+    from: '"山田 太郎" <yamada@summit.test>',
+    subject: '来週の打ち合わせの日程変更についてのご相談とお願い',
+    text: 'お世話になっております。来週の打ち合わせを木曜日に変更できますでしょうか。',
   },
   {
     from: '"Dr. Maximiliane Featherstonehaugh-Oyelaran (Programme Committee)" <maximiliane.featherstonehaugh-oyelaran@summit.test>',

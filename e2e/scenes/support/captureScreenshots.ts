@@ -45,6 +45,8 @@ export async function emulateDevice(
 
 /** Writes one screenshot for each device and colour scheme. */
 export async function captureScreenshots(page: Page, sceneName: string) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await pauseClock(page);
   for (const device of [LARGE_DEVICE, SMALL_DEVICE]) {
     await emulateDevice(page, device);

@@ -69,13 +69,15 @@ export const test = base.extend<SceneFixtures>({
         kebabCase(`${screenName} ${testInfo.title}`),
       );
       const violations = await scanAccessibility(page);
+      const unexpectedErrors = pageErrors.filter(
+        error => !expectedErrorPattern?.test(error),
+      );
+      // Unloading cancels the stalled requests, which unrouteAll would send.
+      await page.goto('about:blank');
       await page.unrouteAll({behavior: 'ignoreErrors'});
 
       expect.soft(violations, 'accessibility violations').toEqual([]);
-      expect(
-        pageErrors.filter(error => !expectedErrorPattern?.test(error)),
-        'page errors',
-      ).toEqual([]);
+      expect(unexpectedErrors, 'page errors').toEqual([]);
     },
     {auto: true},
   ],
