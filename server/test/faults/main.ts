@@ -37,16 +37,17 @@ function formatElapsedTime(): string {
   return `${Math.round(performance.now() / SECOND_MS)} s`;
 }
 
-async function rejectOnAbort(): Promise<never> {
+async function rejectOnAbort(stopRequest: Promise<void>): Promise<never> {
   throw new Error(
     await Promise.race([
       setTimeout(RUN_TIMEOUT_MS, `The run exceeded ${RUN_TIMEOUT_MS} ms`),
-      waitForStopRequest().then(() => 'The run was stopped by a signal'),
+      stopRequest.then(() => 'The run was stopped by a signal'),
     ]),
   );
 }
 
 const options = parseOptions();
+const stopRequest = waitForStopRequest();
 const scenario = SCENARIOS[options.scenario];
 const cluster = await startSimulationCluster(scenario, {
   isReleaseDisabled: options['disable-release'],
@@ -59,7 +60,7 @@ try {
         `Round ${roundNumber} of ${scenario.roundCount} ended after ${formatElapsedTime()}`,
       ),
     ),
-    rejectOnAbort(),
+    rejectOnAbort(stopRequest),
   ]);
   printReport(result);
   hasPassed = result.crashCount === 0 && !result.findings.some(isViolation);
