@@ -30,6 +30,7 @@ const QUEUE_OPTIONS = {
 export interface EnqueueOptions {
   /** Commits the job with this manager's transaction. */
   manager?: EntityManager;
+  /** Without one, a new job has priority 0 and a waiting job keeps its own. */
   priority?: number;
 }
 
@@ -118,7 +119,7 @@ export class JobQueue
   async enqueue(
     queue: Queue,
     payload: JobPayload,
-    {manager, priority = 0}: EnqueueOptions = {},
+    {manager, priority}: EnqueueOptions = {},
   ): Promise<void> {
     const db = this.getConnection(manager);
     // `upsert` locks the waiting job until the commit. It returns no job when a
@@ -127,7 +128,7 @@ export class JobQueue
     while (jobIds.length === 0) {
       ({jobs: jobIds} = await this.boss.upsert(queue.name, payload, {
         db,
-        priority,
+        ...(priority !== undefined && {priority}),
         singletonKey: payload.accountId,
       }));
     }

@@ -6,7 +6,7 @@ export const PUSH_QUEUE: Queue = {
 };
 
 /** Keeps a mass release from delaying Now pushes. */
-export const PUSH_PRIORITY = {default: 0, message: 1};
+export const MESSAGE_PUSH_PRIORITY = 1;
 
 export const RECEIPT_QUEUE: Queue = {
   name: 'check-push-receipts',

@@ -12,7 +12,7 @@ import type {
   PushEvent,
   ReleaseAnnouncement,
 } from './push-event.js';
-import {PUSH_PRIORITY, PUSH_QUEUE} from './push.queue.js';
+import {MESSAGE_PUSH_PRIORITY, PUSH_QUEUE} from './push.queue.js';
 
 /** Adds events to the push outbox in the transaction of `manager`, which holds the account lock. */
 @Injectable()
@@ -37,7 +37,7 @@ export class PushService {
         manager,
         account.id,
         events,
-        PUSH_PRIORITY.message,
+        MESSAGE_PUSH_PRIORITY,
       );
     }
   }
@@ -68,13 +68,9 @@ export class PushService {
     clearedMessageIds: string[],
   ): Promise<void> {
     if (clearedMessageIds.length > 0) {
-      // The last priority wins, and the same sync may have enqueued a message push.
-      await this.enqueueEvents(
-        manager,
-        accountId,
-        [{kind: 'badge', clearedMessageIds}],
-        PUSH_PRIORITY.message,
-      );
+      await this.enqueueEvents(manager, accountId, [
+        {kind: 'badge', clearedMessageIds},
+      ]);
     }
   }
 
@@ -92,7 +88,7 @@ export class PushService {
     manager: EntityManager,
     accountId: string,
     events: PushEvent[],
-    priority = PUSH_PRIORITY.default,
+    priority?: number,
   ): Promise<void> {
     const createdAt = this.clock.now();
     await manager.insert(

@@ -94,6 +94,19 @@ describe('a queue', () => {
     expect(await queue.waitForRun(1)).toMatchObject({accountId: 'high'});
   });
 
+  it("keeps a waiting job's priority when a later request names none", async () => {
+    const queue = await startQueue(1);
+    await queue.enqueue('running');
+    const firstRun = await queue.waitForRun(0);
+    await queue.enqueue('low');
+    await queue.enqueue('high', 1);
+
+    await queue.enqueue('high');
+    firstRun.resolve();
+
+    expect(await queue.waitForRun(1)).toMatchObject({accountId: 'high'});
+  });
+
   it('retries a failed job', async () => {
     const queue = await startQueue();
     await queue.enqueue('failing');
