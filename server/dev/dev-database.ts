@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import path from 'node:path';
-import {Client, escapeIdentifier} from 'pg';
+import {Client, escapeIdentifier, escapeLiteral} from 'pg';
 
 export interface TemporaryDatabase {
   name: string;
@@ -66,6 +66,20 @@ export function createDatabase(
   );
 }
 
+/** `WITH (FORCE)` fails for a role without superuser rights while autovacuum runs in the database. */
+async function dropDatabase(name: string): Promise<void> {
+  const serverUrl = getSiblingDatabaseUrl('postgres');
+  await executeStatement(
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(name)} AND usename = current_user`,
+  );
+  await executeStatement(
+    serverUrl,
+    `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`,
+  );
+}
+
 /** Creates a database with a random name on the server that DATABASE_URL names. */
 export async function createTemporaryDatabase(
   templateName?: string,
@@ -75,10 +89,6 @@ export async function createTemporaryDatabase(
   return {
     name,
     url: getSiblingDatabaseUrl(name),
-    drop: () =>
-      executeStatement(
-        getSiblingDatabaseUrl('postgres'),
-        `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
-      ),
+    drop: () => dropDatabase(name),
   };
 }
