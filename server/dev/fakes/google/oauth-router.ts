@@ -45,12 +45,10 @@ export function createOAuthRouter(
     if (tokens) {
       response.json(tokens);
     } else {
-      response
-        .status(400)
-        .json({
-          error: 'invalid_grant',
-          error_description: 'Token has been expired or revoked.',
-        });
+      response.status(400).json({
+        error: 'invalid_grant',
+        error_description: 'Token has been expired or revoked.',
+      });
     }
   });
 

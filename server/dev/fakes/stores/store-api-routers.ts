@@ -58,12 +58,10 @@ export function createAppStoreRouter(appStore: FakeAppStore): Router {
         purchase?.environment !== params.environment ||
         purchase.state === 'pending'
       ) {
-        response
-          .status(404)
-          .json({
-            errorCode: 4040010,
-            errorMessage: 'Transaction id not found.',
-          });
+        response.status(404).json({
+          errorCode: 4040010,
+          errorMessage: 'Transaction id not found.',
+        });
         return;
       }
       response.json({
