@@ -1,4 +1,9 @@
-import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import {type Theme, darkTheme, lightTheme} from './themes';
 import {useTheme} from './useTheme';
@@ -9,8 +14,8 @@ type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export const createThemedStyles = <const Styles extends NamedStyles>(
   buildStyles: (theme: Theme) => Styles,
 ) => {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
 
   return function useStyles(): Styles {
     return useTheme().isDark ? darkStyles : lightStyles;

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {IconButton as PaperIconButton} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import Icon from 'src/components/ui/Icon';
 import {
@@ -19,6 +19,7 @@ type IconButtonProps = {
   onPress: () => void;
 };
 
+// Paper's IconButton would add an animated Surface, which is slow to mount.
 const IconButton = ({
   icon,
   label,
@@ -30,23 +31,18 @@ const IconButton = ({
   const {colors} = useTheme();
 
   return (
-    <PaperIconButton
+    <TouchableRipple
+      borderless
+      centered
       role="button"
       aria-label={label}
-      icon={() => (
-        <Icon
-          name={icon}
-          size={size}
-          color={disabled ? 'inputBorder' : color}
-        />
-      )}
       disabled={disabled}
-      // Paper's default hit slop would overlap the adjacent button.
-      hitSlop={0}
       rippleColor={colors.pressedOverlay}
+      underlayColor={colors.pressedOverlay}
       onPress={() => onPress()}
-      style={styles.button}
-    />
+      style={styles.button}>
+      <Icon name={icon} size={size} color={disabled ? 'inputBorder' : color} />
+    </TouchableRipple>
   );
 };
 
@@ -54,9 +50,10 @@ export default IconButton;
 
 const styles = StyleSheet.create({
   button: {
+    alignItems: 'center',
+    justifyContent: 'center',
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
-    margin: 0,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
 });

@@ -1,13 +1,18 @@
+import {mapValues} from 'es-toolkit';
 import type {ReactNode} from 'react';
-import {type TextProps as NativeTextProps, StyleSheet} from 'react-native';
-import {Text as PaperText} from 'react-native-paper';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+} from 'react-native';
+import {MD3LightTheme} from 'react-native-paper';
 
 import {
   type ColorName,
   MAX_FONT_SCALE,
   type TextVariant,
+  createThemedStyles,
   typography,
-  useTheme,
 } from 'src/theme';
 
 type TextProps = NativeTextProps & {
@@ -17,6 +22,7 @@ type TextProps = NativeTextProps & {
   children: ReactNode;
 };
 
+// Paper's Text would add a component and its theme hooks to each of a row's six texts.
 const Text = ({
   variant = 'body',
   color = 'text',
@@ -24,16 +30,16 @@ const Text = ({
   style,
   ...textProps
 }: TextProps) => {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
-    <PaperText
+    <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,
-        typography[variant],
-        {color: colors[color]},
+        variantStyles[variant],
+        colorStyles[color],
         centered && styles.centered,
         style,
       ]}
@@ -43,8 +49,13 @@ const Text = ({
 
 export default Text;
 
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createThemedStyles(({colors}) =>
+  mapValues(colors, color => ({color})),
+);
+
 const styles = StyleSheet.create({
-  // Paper forces the layout's direction, which truncates right-to-left text at its start.
-  text: {writingDirection: 'auto'},
+  text: {...MD3LightTheme.fonts.default, textAlign: 'left'},
   centered: {textAlign: 'center'},
 });
