@@ -1,54 +1,26 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import Text from 'src/components/ui/Text';
-import {useTheme} from 'src/theme';
-
-import TabBarBackground from './TabBarBackground';
-import TabBarIcon from './TabBarIcon';
+import {createTabOptions} from './createTabOptions';
 import IntrayScreen from './screens/intray/IntrayScreen';
 import RulesScreen from './screens/rules/RulesScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
 import type {TabParamList} from './types';
 import {useIntrayTabOptions} from './useIntrayTabOptions';
+import {useTabScreenOptions} from './useTabScreenOptions';
 
-const TAB_BAR_HEIGHT = 58;
-// Five labels share the screen's width.
-const MAX_LABEL_SCALE = 1.3;
+const RULES_OPTIONS = createTabOptions('Rules');
+const SETTINGS_OPTIONS = createTabOptions('Settings');
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TabNavigator = () => {
-  const {colors} = useTheme();
-  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const screenOptions = useTabScreenOptions();
   const nowOptions = useIntrayTabOptions('now');
   const dailyOptions = useIntrayTabOptions('daily');
   const weeklyOptions = useIntrayTabOptions('weekly');
 
   return (
-    <Tab.Navigator
-      screenOptions={({route}) => ({
-        headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarAccessibilityLabel: route.name,
-        tabBarButtonTestID: `tab-${route.name}`,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabel: ({color}) => (
-          <Text
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            style={[styles.label, {color}]}>
-            {route.name}
-          </Text>
-        ),
-        tabBarStyle: [styles.tabBar, {height}],
-        tabBarBackground: () => <TabBarBackground />,
-        tabBarIcon: ({focused}) => (
-          <TabBarIcon tabName={route.name} focused={focused} />
-        ),
-      })}>
+    <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen name="Now" component={IntrayScreen} options={nowOptions} />
       <Tab.Screen
         name="Daily"
@@ -60,15 +32,18 @@ const TabNavigator = () => {
         component={IntrayScreen}
         options={weeklyOptions}
       />
-      <Tab.Screen name="Rules" component={RulesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen
+        name="Rules"
+        component={RulesScreen}
+        options={RULES_OPTIONS}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={SETTINGS_OPTIONS}
+      />
     </Tab.Navigator>
   );
 };
 
 export default TabNavigator;
-
-const styles = StyleSheet.create({
-  tabBar: {position: 'absolute', paddingTop: 3, elevation: 0},
-  label: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
-});
