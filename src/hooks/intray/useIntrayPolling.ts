@@ -23,9 +23,13 @@ export const useIntrayPolling = (intray: Intray) => {
     useCallback(() => {
       if (!canRefresh) return undefined;
       const requestCheck = () => dispatch(checkRequested(intray));
-      requestCheck();
-      const timer = setInterval(requestCheck, intervalMs);
-      return () => clearInterval(timer);
+      // A synchronous dispatch would start two requests before the screen is shown.
+      const initialTimer = setTimeout(requestCheck);
+      const pollTimer = setInterval(requestCheck, intervalMs);
+      return () => {
+        clearTimeout(initialTimer);
+        clearInterval(pollTimer);
+      };
     }, [dispatch, intray, canRefresh, intervalMs]),
   );
 };

@@ -33,7 +33,6 @@ const Conversation = ({message: {id, threadId}}: ConversationProps) => {
 
   return (
     <View>
-      <Divider />
       {error && !data && hasEarlierMessages && (
         <Banner
           tone="neutral"

@@ -4,6 +4,8 @@ import {getErrorCode} from 'src/apis/apiErrors';
 import {isMissingMessageCode} from 'src/apis/readingApi';
 import IconButton from 'src/components/buttons/IconButton';
 import SkeletonRows from 'src/components/indicators/SkeletonRows';
+import DeferredContent from 'src/components/ui/DeferredContent';
+import Divider from 'src/components/ui/Divider';
 import Screen from 'src/components/ui/Screen';
 import StackHeader from 'src/components/ui/StackHeader';
 import {useMessageActions} from 'src/hooks/messages/useMessageActions';
@@ -57,7 +59,12 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
       {message && (
         <>
           <MessageTitle message={message} />
-          {!isDeleted && <Conversation message={message} />}
+          <Divider />
+          {!isDeleted && (
+            <DeferredContent>
+              <Conversation message={message} />
+            </DeferredContent>
+          )}
           <SenderHeader
             from={{name: message.fromName, address: message.fromAddress}}
             receivedAt={message.receivedAt}
@@ -74,10 +81,12 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
         onRetry={retry}
       />
       {content && (
-        <ResponseButtons
-          messageId={messageId}
-          canReplyAll={content.replyAllCcAddresses.length > 0}
-        />
+        <DeferredContent>
+          <ResponseButtons
+            messageId={messageId}
+            canReplyAll={content.replyAllCcAddresses.length > 0}
+          />
+        </DeferredContent>
       )}
     </Screen>
   );
