@@ -35,7 +35,7 @@ const SwipeableRow = ({
   children,
 }: SwipeableRowProps) => {
   const styles = useStyles();
-  // Most rows are never touched, so their panels are never mounted.
+  // Most rows are never swiped, so their panels are never mounted.
   const [hasPanels, setHasPanels] = useState(false);
   const offset = useSharedValue(0);
   const isSwiping = useSharedValue(false);
@@ -56,6 +56,8 @@ const SwipeableRow = ({
     failOffsetY: [-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT],
     onBegin: () => {
       isSwiping.set(true);
+    },
+    onActivate: () => {
       scheduleOnRN(setHasPanels, true);
     },
     onUpdate: ({translationX}) => {

@@ -13,7 +13,10 @@ export const useSelection = (messages: Message[]) => {
   const [selectedIds, setSelectedIds] = useState(NO_IDS);
   // A refresh can remove a selected message, which must then not be acted on.
   const selectedMessages = useMemo(
-    () => messages.filter(message => selectedIds.has(message.id)),
+    () =>
+      selectedIds.size === 0
+        ? []
+        : messages.filter(message => selectedIds.has(message.id)),
     [messages, selectedIds],
   );
   const isSelecting = selectedMessages.length > 0;

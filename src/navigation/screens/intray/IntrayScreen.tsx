@@ -33,7 +33,7 @@ import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
 
 /** A long jump can mount dozens of rows at once, and FlashList would keep them all. */
-const MAX_RECYCLED_ROW_COUNT = 10;
+const MAX_RECYCLED_ROW_COUNT = 4;
 
 const getItemKey = (item: ListItem) => item.id;
 
