@@ -1,3 +1,5 @@
+import {useCallback} from 'react';
+
 import type {Condition} from 'src/apis/generatedApi';
 import {useListGmailLabelsQuery} from 'src/apis/rulesApi';
 
@@ -7,10 +9,14 @@ export const useLabelNames = (conditions: Condition[]) => {
     skip: !conditions.some(({field}) => field === 'hasGmailLabel'),
   });
 
-  const getLabelName = (labelId: string): string => {
-    if (!data) return 'a label';
-    return data.items.find(({id}) => id === labelId)?.name ?? 'a deleted label';
-  };
+  const getLabelName = useCallback(
+    (labelId: string): string => {
+      if (!data) return 'a label';
+      const label = data.items.find(({id}) => id === labelId);
+      return label?.name ?? 'a deleted label';
+    },
+    [data],
+  );
 
   return {getLabelName};
 };

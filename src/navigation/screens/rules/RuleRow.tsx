@@ -9,8 +9,6 @@ import Icon from 'src/components/ui/Icon';
 import IconTile from 'src/components/ui/IconTile';
 import ListRow from 'src/components/ui/ListRow';
 import {playSelectionHaptic} from 'src/helpers/haptics';
-import {formatRuleSummary} from 'src/helpers/ruleSummary';
-import {useLabelNames} from 'src/hooks/rules/useLabelNames';
 import {
   INTRAY_ICONS,
   INTRAY_NAMES,
@@ -21,10 +19,12 @@ import {
 
 type RuleRowProps = {
   rule: Rule;
+  summary: string;
   index: number;
   isLast: boolean;
   onPress: (ruleId: string) => void;
   onEnabledChange: (ruleId: string, enabled: boolean) => void;
+  onDragStart: () => void;
   /** The screen reader's equivalent of a drag by one row. */
   onMove: (fromIndex: number, toIndex: number) => void;
 };
@@ -34,21 +34,22 @@ const MOVE_DOWN_ACTION = {name: 'moveDown', label: 'Move down'};
 
 const RuleRow = ({
   rule,
+  summary,
   index,
   isLast,
   onPress,
   onEnabledChange,
+  onDragStart,
   onMove,
 }: RuleRowProps) => {
   const styles = useStyles();
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
-  const {getLabelName} = useLabelNames(rule.conditions);
   const {id, name, targetIntray, enabled} = rule;
-  const summary = formatRuleSummary(rule, getLabelName);
 
   const startDrag = () => {
     drag();
+    onDragStart();
     playSelectionHaptic();
   };
 

@@ -1,5 +1,5 @@
 import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ReorderableList, {
   type ReorderableListRenderItem,
@@ -14,6 +14,8 @@ import Screen from 'src/components/ui/Screen';
 import ScreenHeader from 'src/components/ui/ScreenHeader';
 import SettingsGroup from 'src/components/ui/SettingsGroup';
 import SettingsRow from 'src/components/ui/SettingsRow';
+import {formatRuleSummary} from 'src/helpers/ruleSummary';
+import {useLabelNames} from 'src/hooks/rules/useLabelNames';
 import {useRules} from 'src/hooks/rules/useRules';
 import type {TabScreenProps} from 'src/navigation/types';
 import {spacing} from 'src/theme';
@@ -21,8 +23,16 @@ import {spacing} from 'src/theme';
 import RuleRow from './RuleRow';
 import RulesListHeader from './RulesListHeader';
 
+/** FlatList mounts the rows within this many screen heights. */
+const IDLE_WINDOW_SIZE = 5;
+/** A dragged row is unmounted if its original position scrolls out of the window. */
+const DRAG_WINDOW_SIZE = 21;
+
 const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
   const {query, rules, setRuleEnabled, moveRule} = useRules();
+  const {getLabelName} = useLabelNames(rules.flatMap(rule => rule.conditions));
+  const [windowSize, setWindowSize] = useState(IDLE_WINDOW_SIZE);
+  const widenWindow = useCallback(() => setWindowSize(DRAG_WINDOW_SIZE), []);
   const paddingBottom = useBottomTabBarHeight();
   const openEditor = useCallback(
     (ruleId?: string) => navigation.navigate('RuleEditor', {ruleId}),
@@ -33,14 +43,23 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
     ({item: rule, index}) => (
       <RuleRow
         rule={rule}
+        summary={formatRuleSummary(rule, getLabelName)}
         index={index}
         isLast={index === rules.length - 1}
         onPress={openEditor}
         onEnabledChange={setRuleEnabled}
+        onDragStart={widenWindow}
         onMove={moveRule}
       />
     ),
-    [rules.length, openEditor, setRuleEnabled, moveRule],
+    [
+      rules.length,
+      getLabelName,
+      openEditor,
+      setRuleEnabled,
+      widenWindow,
+      moveRule,
+    ],
   );
 
   const emptyState = query.data ? (
@@ -81,6 +100,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
         shouldUpdateActiveItem
         onReorder={({from, to}) => moveRule(from, to)}
         renderItem={renderItem}
+        windowSize={windowSize}
         // Without it, FlatList re-renders every cell whenever it renders.
         strictMode
         ListHeaderComponent={
