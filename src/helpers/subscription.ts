@@ -74,7 +74,7 @@ export const getPaywallHeading = (
     none: 'Your free month starts with your first rule.',
     trial: `Your free month ends ${formatTimeUntilEnd(entitlement)}.`,
     active: 'Your subscription is active.',
-    expired: `Your ${subscription ? 'subscription' : 'free month'} has ended,\nso your rules are paused.`,
+    expired: `Your ${subscription ? 'subscription' : 'free month'} has ended, so your rules are paused.`,
   };
   return {
     title: 'Keep your inbox quiet',
