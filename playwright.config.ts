@@ -16,6 +16,9 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // A sliding screen is stationary until its transition starts, so Playwright
+    // can press a button that moves away before the release.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},
