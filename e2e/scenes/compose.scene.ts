@@ -58,6 +58,8 @@ test('discard dialog', async ({page}) => {
 });
 
 test('not sent', async ({page, interceptor}) => {
+  // The send is queued behind marking the message as read.
+  await interceptor.simulatePatches('/messages/.+');
   await interceptor.failRequests('/send', 422, 'gmail_rejected');
   await writeReply(page);
   await pressButton(page, 'Send');

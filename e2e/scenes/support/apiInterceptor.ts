@@ -24,6 +24,16 @@ export function createApiInterceptor(page: Page, apiUrl: string) {
         pathPattern,
         route => route.request().method() === 'GET' && route.fallback(),
       ),
+    /** Answers a PATCH with the patched resource, and leaves the server's copy unchanged. */
+    simulatePatches: (pathPattern: string) =>
+      interceptRequests(pathPattern, async route => {
+        const request = route.request();
+        if (request.method() !== 'PATCH') return route.fallback();
+        const response = await route.fetch({method: 'GET'});
+        const resource = (await response.json()) as object;
+        const changes = request.postDataJSON() as object;
+        return route.fulfill({response, json: {...resource, ...changes}});
+      }),
     failRequests: (pathPattern: string, status = 500, code = 'internal') =>
       interceptRequests(pathPattern, route =>
         route.fulfill({status, json: {code, message: 'Injected by a scene'}}),
