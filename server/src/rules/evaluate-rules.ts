@@ -1,9 +1,7 @@
-import {memoize} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
 
 import type {Message} from '../messages/message.entity.js';
-import type {Condition} from './condition.js';
-import {getAddressDomain, normalizeDomain} from './mail-domains.js';
-import {normalizeText} from './normalize-text.js';
+import {type Comparison, indexComparisons} from './index-comparisons.js';
 import type {Rule} from './rule.entity.js';
 
 export const MESSAGE_FACT_COLUMNS = [
@@ -21,8 +19,17 @@ export type MessageFacts = Pick<Message, (typeof MESSAGE_FACT_COLUMNS)[number]>;
 export type RuleCriteria = Pick<Rule, 'matchMode' | 'conditions'>;
 export type OrderedRule = RuleCriteria & Pick<Rule, 'position' | 'enabled'>;
 
-type NormalizedFacts = MessageFacts & {fromDomains: Set<string>};
-type Predicate = (facts: NormalizedFacts) => boolean;
+/** Bit `i` of each mask stands for condition `i`. `MAX_CONDITION_COUNT` keeps a mask within 30 bits. */
+interface RuleState<T extends RuleCriteria = RuleCriteria> {
+  rule: T;
+  /** Null when any one condition suffices. */
+  requiredBits: number | null;
+  negatedBits: number;
+  /** The comparisons that are true for the current message, before negation. */
+  trueBits: number;
+}
+
+type RuleComparison = Comparison & {state: RuleState; bit: number};
 
 /** Returns the first enabled rule, by position, that matches `message`. */
 export function evaluateRules<T extends OrderedRule>(
@@ -32,19 +39,15 @@ export function evaluateRules<T extends OrderedRule>(
   return compileRules(rules)(message);
 }
 
-/** `evaluateRules` for many messages: normalises each condition value once. */
+/** `evaluateRules` for many messages: indexes the conditions once. */
 export function compileRules<T extends OrderedRule>(
   rules: readonly T[],
 ): (message: MessageFacts) => T | undefined {
-  const compiledRules = rules
-    .filter(rule => rule.enabled)
-    .sort((first, second) => first.position - second.position)
-    .map(rule => ({rule, predicate: compileCriteria(rule)}));
-  const normalizeFacts = createFactsNormalizer();
-  return message => {
-    const facts = normalizeFacts(message);
-    return compiledRules.find(({predicate}) => predicate(facts))?.rule;
-  };
+  return compileCriteria(
+    rules
+      .filter(rule => rule.enabled)
+      .sort((first, second) => first.position - second.position),
+  );
 }
 
 /** Returns the messages that satisfy `criteria`, whatever other rules would do. */
@@ -52,74 +55,55 @@ export function filterMatchingMessages<T extends MessageFacts>(
   criteria: RuleCriteria,
   messages: readonly T[],
 ): T[] {
-  const predicate = compileCriteria(criteria);
-  const normalizeFacts = createFactsNormalizer();
-  return messages.filter(message => predicate(normalizeFacts(message)));
+  const findMatch = compileCriteria([criteria]);
+  return messages.filter(message => findMatch(message) !== undefined);
 }
 
-/** The returned function normalises each sender once. */
-function createFactsNormalizer(): (message: MessageFacts) => NormalizedFacts {
-  const getAddress = memoize(normalizeAddress);
-  const getDomains = memoize(
-    (address: string) => new Set(listEnclosingDomains(address)),
-  );
-  return message => ({
-    fromAddress: getAddress(message.fromAddress),
-    fromDomains: getDomains(message.fromAddress),
-    subject: normalizeText(message.subject),
-    receivedLabelIds: message.receivedLabelIds.map(normalizeText),
-    toMeOnly: message.toMeOnly,
-    threadIRepliedTo: message.threadIRepliedTo,
-    senderIsPriorRecipient: message.senderIsPriorRecipient,
-    containsSignInCode: message.containsSignInCode,
-  });
-}
-
-function normalizeAddress(address: string): string {
-  const domainIndex = address.lastIndexOf('@') + 1;
-  return (
-    normalizeText(address.slice(0, domainIndex)) +
-    normalizeDomain(address.slice(domainIndex))
-  );
-}
-
-/** The domain of `address` and each of its parent domains. */
-function listEnclosingDomains(address: string): string[] {
-  const labels = normalizeDomain(getAddressDomain(address)).split('.');
-  return labels.map((_label, index) => labels.slice(index).join('.'));
-}
-
-function compileCriteria({matchMode, conditions}: RuleCriteria): Predicate {
-  const predicates = conditions.map(compileCondition);
-  return matchMode === 'all'
-    ? facts => predicates.every(predicate => predicate(facts))
-    : facts => predicates.some(predicate => predicate(facts));
-}
-
-function compileCondition(condition: Condition): Predicate {
-  const predicate = compileComparison(condition);
-  return condition.negate ? facts => !predicate(facts) : predicate;
-}
-
-function compileComparison({field, value}: Condition): Predicate {
-  switch (field) {
-    case 'fromAddress': {
-      const address = normalizeAddress(value);
-      return facts => facts.fromAddress === address;
+/** Returns a function that finds the first of `rules` that a message matches. */
+function compileCriteria<T extends RuleCriteria>(
+  rules: readonly T[],
+): (message: MessageFacts) => T | undefined {
+  const states = rules.map(createRuleState);
+  const lookups = indexComparisons(states.flatMap(listComparisons));
+  return message => {
+    for (const state of states) {
+      state.trueBits = 0;
     }
-    case 'fromDomain': {
-      const domain = normalizeDomain(value);
-      return facts => facts.fromDomains.has(domain);
+    for (const visitTrueComparisons of lookups) {
+      visitTrueComparisons(message, markTrue);
     }
-    case 'subjectContains': {
-      const text = normalizeText(value);
-      return facts => facts.subject.includes(text);
-    }
-    case 'hasGmailLabel': {
-      const labelId = normalizeText(value);
-      return facts => facts.receivedLabelIds.includes(labelId);
-    }
-    default:
-      return facts => facts[field];
-  }
+    return states.find(isMatch)?.rule;
+  };
+}
+
+function createRuleState<T extends RuleCriteria>(rule: T): RuleState<T> {
+  const {matchMode, conditions} = rule;
+  return {
+    rule,
+    requiredBits: matchMode === 'all' ? (1 << conditions.length) - 1 : null,
+    negatedBits: sumBy(conditions, ({negate}, index) =>
+      negate ? 1 << index : 0,
+    ),
+    trueBits: 0,
+  };
+}
+
+function listComparisons(state: RuleState): RuleComparison[] {
+  return state.rule.conditions.map(({field, value}, index) => ({
+    field,
+    value,
+    state,
+    bit: 1 << index,
+  }));
+}
+
+function markTrue({state, bit}: RuleComparison): void {
+  state.trueBits |= bit;
+}
+
+function isMatch({requiredBits, negatedBits, trueBits}: RuleState): boolean {
+  const satisfiedBits = trueBits ^ negatedBits;
+  return requiredBits === null
+    ? satisfiedBits !== 0
+    : satisfiedBits === requiredBits;
 }

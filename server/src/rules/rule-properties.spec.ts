@@ -3,13 +3,19 @@ import * as fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 
 import {buildMessage, buildRule} from '../../test/rules/rule-factories.js';
-import type {ConditionField} from './condition.js';
+import {
+  type Condition,
+  type ConditionField,
+  MAX_CONDITION_COUNT,
+} from './condition.js';
 import {
   type MessageFacts,
   type RuleCriteria,
+  compileRules,
   evaluateRules,
   filterMatchingMessages,
 } from './evaluate-rules.js';
+import {normalizeText} from './normalize-text.js';
 import {buildRulePreview} from './preview/build-rule-preview.js';
 import {assignPositions, findInsertionIndex} from './rule-insertion.js';
 
@@ -45,7 +51,13 @@ const conditionArbitrary = fc.oneof(
 
 const ruleArbitrary = fc
   .record({
-    conditions: fc.array(conditionArbitrary, {minLength: 1, maxLength: 3}),
+    conditions: fc.oneof(
+      fc.array(conditionArbitrary, {minLength: 1, maxLength: 3}),
+      fc.array(conditionArbitrary, {
+        minLength: 1,
+        maxLength: MAX_CONDITION_COUNT,
+      }),
+    ),
     matchMode: fc.constantFrom('all', 'any'),
     enabled: fc.boolean(),
   })
@@ -70,6 +82,47 @@ const messageArbitrary = fc
 function isMatch(criteria: RuleCriteria, message: MessageFacts): boolean {
   return filterMatchingMessages(criteria, [message]).length === 1;
 }
+
+/** The specification of a condition, without an index. */
+function isSatisfied({field, value, negate}: Condition, message: MessageFacts) {
+  const text = normalizeText(value);
+  const address = normalizeText(message.fromAddress);
+  const resultByField = {
+    ...message,
+    fromAddress: address === text,
+    fromDomain: address.endsWith(`@${text}`) || address.endsWith(`.${text}`),
+    subjectContains: normalizeText(message.subject).includes(text),
+    hasGmailLabel: message.receivedLabelIds.map(normalizeText).includes(text),
+  };
+  return resultByField[field] !== negate;
+}
+
+describe('the index of conditions', () => {
+  it('selects the same rules as testing each condition on each message', () =>
+    fc.assert(
+      fc.property(
+        rulesArbitrary,
+        fc.array(messageArbitrary),
+        (rules, messages) => {
+          const expectedRules = messages.map(message =>
+            rules.find(({enabled, matchMode, conditions}) => {
+              const results = conditions.map(condition =>
+                isSatisfied(condition, message),
+              );
+              return (
+                enabled &&
+                (matchMode === 'all'
+                  ? !results.includes(false)
+                  : results.includes(true))
+              );
+            }),
+          );
+
+          expect(messages.map(compileRules(rules))).toEqual(expectedRules);
+        },
+      ),
+    ));
+});
 
 describe('first-match order', () => {
   it('selects the enabled match with the lowest position, in any input order', () =>
