@@ -14,6 +14,13 @@ const COLUMNS = [
 
 export type RecentMessage = Pick<Message, (typeof COLUMNS)[number]>;
 
+/** Selects the label ids as JSON, which the driver parses several times faster than an array literal. */
+export function formatSelection(column: keyof RecentMessage): string {
+  return column === 'receivedLabelIds'
+    ? `to_json("${column}") AS "${column}"`
+    : `"${column}"`;
+}
+
 /** Selects `RecentMessage` rows, newest first. Read them raw: entity hydration would dominate a preview. */
 export function createRecentMessageQuery(
   manager: EntityManager,
@@ -21,7 +28,7 @@ export function createRecentMessageQuery(
 ): SelectQueryBuilder<Message> {
   return manager
     .createQueryBuilder(Message, 'message')
-    .select(COLUMNS.map(column => `"${column}"`))
+    .select(COLUMNS.map(formatSelection))
     .where({accountId})
     .orderBy({'message.receivedAt': 'DESC', 'message.id': 'DESC'});
 }

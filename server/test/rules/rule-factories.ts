@@ -5,7 +5,7 @@ import {
   type PresetKey,
   buildPresets,
 } from '../../src/rules/presets/preset-definitions.js';
-import type {PreviewMessage} from '../../src/rules/presets/preview-messages.js';
+import type {RecentMessage} from '../../src/rules/recent-messages.js';
 import {createSampleMessage} from '../../src/rules/rule-insertion.js';
 import type {Rule} from '../../src/rules/rule.entity.js';
 
@@ -29,15 +29,14 @@ export function buildRule(
 }
 
 export function buildMessage(
-  overrides: Partial<PreviewMessage> = {},
-): PreviewMessage {
+  overrides: Partial<RecentMessage> = {},
+): RecentMessage {
   return {
     ...createSampleMessage('ana@team.test'),
     id: randomUUID(),
     fromName: 'Ana',
     receivedAt: new Date(0),
     placedByRuleId: null,
-    isAnswered: false,
     ...overrides,
   };
 }

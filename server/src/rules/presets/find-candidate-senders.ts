@@ -1,63 +1,71 @@
-import {difference, orderBy} from 'es-toolkit';
-
 import {MAX_CONDITION_COUNT, senderAddressSchema} from '../condition.js';
-import {filterMatchingMessages} from '../evaluate-rules.js';
+import {type MessageFacts, compileRules} from '../evaluate-rules.js';
+import {assignPositions} from '../rule-insertion.js';
 import {PROMOTIONS_AND_SOCIAL} from './preset-definitions.js';
 import type {CandidateSender} from './preset.dto.js';
-import type {PreviewMessage} from './preview-messages.js';
+import type {PreviewMessages} from './preview-messages.js';
+
+interface Sender extends CandidateSender, PreviewMessages {
+  isPriorRecipient: boolean;
+  directCount: number;
+}
 
 /**
- * Proposes senders of `delayedMessages` for "Who must always reach you?", as many as fit in one
+ * Proposes senders of delayed personal mail for "Who must always reach you?", as many as fit in one
  * rule. Senders in `chosenAddresses` stay listed, so that the user can deselect them.
  */
 export function findCandidateSenders(
-  messages: PreviewMessage[],
-  delayedMessages: PreviewMessage[],
+  previewMessages: PreviewMessages,
+  isDelayed: (message: MessageFacts) => boolean,
   chosenAddresses: string[],
 ): CandidateSender[] {
-  const senders = rankSenders(messages);
-  const personalMessages = difference(
-    delayedMessages,
-    filterMatchingMessages(PROMOTIONS_AND_SOCIAL, delayedMessages).filter(
-      message => !message.isAnswered,
-    ),
+  const findPromotionRule = compileRules(
+    assignPositions([PROMOTIONS_AND_SOCIAL]),
   );
-  const delayedAddresses = new Set(
-    personalMessages.map(message => message.fromAddress),
-  );
+  const hasDelayedPersonalMail = ({messages, answeredMessages}: Sender) =>
+    answeredMessages.some(isDelayed) ||
+    messages.some(message => !findPromotionRule(message) && isDelayed(message));
+
+  const senders = listSenders(previewMessages).sort(compareSenders);
   const proposedAddresses = senders
     .values()
+    .filter(hasDelayedPersonalMail)
     .map(sender => sender.fromAddress)
-    .filter(
-      address =>
-        delayedAddresses.has(address) &&
-        senderAddressSchema.safeParse(address).success,
-    )
+    .filter(address => senderAddressSchema.safeParse(address).success)
     .take(MAX_CONDITION_COUNT);
   const listedAddresses = [
     ...new Set([...chosenAddresses, ...proposedAddresses]),
   ].slice(0, MAX_CONDITION_COUNT);
-  return senders.filter(sender => listedAddresses.includes(sender.fromAddress));
+  return senders
+    .filter(sender => listedAddresses.includes(sender.fromAddress))
+    .map(({fromName, fromAddress}) => ({fromName, fromAddress}));
 }
 
-/** Orders by answered messages, then by whether the user has written to the sender, then by direct messages. */
-function rankSenders(messages: PreviewMessage[]): CandidateSender[] {
-  const senders = Array.from(
+function listSenders({messages, answeredMessages}: PreviewMessages): Sender[] {
+  const answeredMessagesByAddress = Map.groupBy(
+    answeredMessages,
+    message => message.fromAddress,
+  );
+  return Array.from(
     Map.groupBy(messages, message => message.fromAddress),
     ([fromAddress, senderMessages]) => ({
       fromAddress,
       fromName: senderMessages[0]?.fromName ?? '',
-      answeredCount: senderMessages.filter(message => message.isAnswered)
-        .length,
+      messages: senderMessages,
+      answeredMessages: answeredMessagesByAddress.get(fromAddress) ?? [],
       isPriorRecipient: senderMessages.some(
         message => message.senderIsPriorRecipient,
       ),
       directCount: senderMessages.filter(message => message.toMeOnly).length,
     }),
   );
-  return orderBy(
-    senders,
-    ['answeredCount', 'isPriorRecipient', 'directCount'],
-    ['desc', 'desc', 'desc'],
-  ).map(({fromName, fromAddress}) => ({fromName, fromAddress}));
+}
+
+/** Orders by answered messages, then by whether the user has written to the sender, then by direct messages. */
+function compareSenders(first: Sender, second: Sender): number {
+  return (
+    second.answeredMessages.length - first.answeredMessages.length ||
+    Number(second.isPriorRecipient) - Number(first.isPriorRecipient) ||
+    second.directCount - first.directCount
+  );
 }

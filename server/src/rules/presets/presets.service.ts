@@ -53,7 +53,7 @@ export class PresetsService {
     {presetKeys, senderAddresses}: PresetSelection,
   ): Promise<PresetPreviewDto> {
     const {manager} = this.dataSource;
-    const [rules, {unmatchedIntray}, messages] = await Promise.all([
+    const [rules, {unmatchedIntray}, previewMessages] = await Promise.all([
       this.ruleListService.loadRules(manager, account.id),
       manager.findOneByOrFail(Settings, {accountId: account.id}),
       loadPreviewMessages(manager, account.id, this.clock.now()),
@@ -64,7 +64,7 @@ export class PresetsService {
       presets,
       senderAddresses,
       unmatchedIntray,
-      messages,
+      ...previewMessages,
     });
   }
 
