@@ -8,6 +8,7 @@ import {
 } from 'typeorm';
 
 import {hashShortSubstrings} from './hash-short-substrings.js';
+import type {MessageDtoRow} from './message.dto.js';
 import type {Message} from './message.entity.js';
 import {normalizeSearchText} from './normalize-search-text.js';
 import {SearchEntry} from './search-entry.entity.js';
@@ -85,14 +86,14 @@ export async function findMatchingMessages(
     query,
     rowCount,
   }: {accountId: string; query: string; rowCount: number},
-): Promise<Message[]> {
+): Promise<MessageDtoRow[]> {
   const text = normalizeSearchText(query);
   const recentMatches = await createRecentMatchQuery(candidates, text)
     .limit(rowCount)
-    .getMany();
+    .getRawMany<MessageDtoRow>();
   return recentMatches.length === rowCount
     ? recentMatches
     : createIndexedMatchQuery(candidates, accountId, text)
         .limit(rowCount)
-        .getMany();
+        .getRawMany<MessageDtoRow>();
 }

@@ -9,7 +9,11 @@ import {
   getSections,
 } from './list-sections.js';
 import type {MessageListQuery, MessagePageDto} from './message-list.dto.js';
-import {mapMessage} from './message.dto.js';
+import {
+  MESSAGE_DTO_COLUMNS,
+  type MessageDtoRow,
+  mapMessage,
+} from './message.dto.js';
 import {Message} from './message.entity.js';
 
 function createFilter(
@@ -40,7 +44,7 @@ export class MessagesService {
       : undefined;
 
     // One row beyond `limit` shows that another page exists.
-    const rows: (Message & ListCursor)[] = [];
+    const rows: (MessageDtoRow & ListCursor)[] = [];
     for (const [sectionIndex, section] of sections
       .entries()
       .drop(cursor?.sectionIndex ?? 0)) {
@@ -54,7 +58,7 @@ export class MessagesService {
       const rowCount = limit + 1 - rows.length;
       const messages = await (query
         ? findMatchingMessages(candidates, {accountId, query, rowCount})
-        : candidates.limit(rowCount).getMany());
+        : candidates.limit(rowCount).getRawMany<MessageDtoRow>());
       rows.push(
         ...messages.map(message => Object.assign(message, {sectionIndex})),
       );
@@ -70,6 +74,7 @@ export class MessagesService {
     };
   }
 
+  /** Selects raw `MessageDtoRow` rows, newest first. */
   private createSectionQuery(
     filter: MessageCondition,
     section: MessageCondition,
@@ -77,6 +82,7 @@ export class MessagesService {
   ): SelectQueryBuilder<Message> {
     const query = this.dataSource
       .createQueryBuilder(Message, 'message')
+      .select(MESSAGE_DTO_COLUMNS.map(column => `message."${column}"`))
       .where(filter)
       .andWhere(section)
       .orderBy({'message.receivedAt': 'DESC', 'message.id': 'DESC'});
