@@ -2,7 +2,7 @@ import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each integration test file opens up to 20 of PostgreSQL's default 100 connections.
+    // Each integration test file opens up to 23 of PostgreSQL's default 100 connections.
     maxWorkers: 4,
     projects: [
       {

@@ -4,7 +4,7 @@ import type {DataSourceOptions} from 'typeorm';
 import {ENTITIES} from './entities.js';
 import {MIGRATIONS} from './migrations/index.js';
 
-async function prepareConnection(client: ClientBase): Promise<void> {
+export async function configureConnection(client: ClientBase): Promise<void> {
   // TypeORM adds its listener after a checkout, and an earlier error event would
   // end the process. The next query on the connection fails instead.
   client.on('error', () => undefined);
@@ -22,7 +22,7 @@ export function createDataSourceOptions(
     type: 'postgres',
     url,
     poolSize,
-    extra: {onConnect: prepareConnection},
+    extra: {onConnect: configureConnection},
     entities: ENTITIES,
     migrations: MIGRATIONS,
     synchronize: false,

@@ -10,11 +10,21 @@ import {type Db, PgBoss} from 'pg-boss';
 import type {EntityManager} from 'typeorm';
 
 import {Config} from '../config/config.js';
+import {JobDataSource} from '../database/job-data-source.js';
+import {
+  NOTIFICATION_CHANNEL,
+  analyzeJobTable,
+  executeSql,
+  notifyWorkers,
+  updateWaitingJob,
+} from './job-statements.js';
 import {HEARTBEAT_TIMEOUT_SECONDS, QueueWorker} from './queue-worker.js';
 import type {JobHandler, JobPayload, Queue} from './queue.js';
 
-/** The payload names the queue that has a new job. */
-const NOTIFICATION_CHANNEL = 'job_enqueued';
+/** An insert of this many jobs outdates the planner's statistics. */
+const BULK_JOB_COUNT = 1000;
+/** pg-boss's own pool serves only heartbeats, failures and maintenance. */
+const MAINTENANCE_POOL_SIZE = 2;
 
 /** Ten retries, doubling from 1 s to a cap of 60 s, span about five minutes. */
 const QUEUE_OPTIONS = {
@@ -34,14 +44,6 @@ export interface EnqueueOptions {
   priority?: number;
 }
 
-/** In a transaction, PostgreSQL delivers the notification at the commit. */
-async function notifyWorkers(db: Db, queue: Queue): Promise<void> {
-  await db.executeSql('SELECT pg_notify($1, $2)', [
-    NOTIFICATION_CHANNEL,
-    queue.name,
-  ]);
-}
-
 @Injectable()
 export class JobQueue
   implements
@@ -55,13 +57,14 @@ export class JobQueue
   private readonly workersByQueueName = new Map<string, QueueWorker>();
   private listener?: {close(): Promise<void>};
 
-  constructor(private readonly config: Config) {
+  constructor(
+    private readonly config: Config,
+    private readonly dataSource: JobDataSource,
+  ) {
     this.boss = new PgBoss({
       connectionString: config.databaseUrl,
-      max: config.databasePoolSize,
-      // A database crash can then repeat a job, or lose one that a scheduled task
-      // enqueues again. Jobs that are enqueued in a transaction stay durable.
-      options: '-c synchronous_commit=off -c jit=off',
+      max: MAINTENANCE_POOL_SIZE,
+      options: '-c jit=off',
       schedule: false,
       superviseIntervalSeconds: 5,
       monitorIntervalSeconds: 5,
@@ -111,7 +114,13 @@ export class JobQueue
     );
     this.workersByQueueName.set(
       queue.name,
-      new QueueWorker(this.boss, queue.name, concurrency, handler),
+      new QueueWorker(
+        this.boss,
+        this.getConnection(),
+        queue.name,
+        concurrency,
+        handler,
+      ),
     );
   }
 
@@ -122,15 +131,17 @@ export class JobQueue
     {manager, priority}: EnqueueOptions = {},
   ): Promise<void> {
     const db = this.getConnection(manager);
-    // `upsert` locks the waiting job until the commit. It returns no job when a
-    // worker took that job first, and that run would not see this transaction.
-    let jobIds: string[] = [];
-    while (jobIds.length === 0) {
-      ({jobs: jobIds} = await this.boss.upsert(queue.name, payload, {
-        db,
-        ...(priority !== undefined && {priority}),
-        singletonKey: payload.accountId,
-      }));
+    const {accountId} = payload;
+    // Neither statement takes effect when another request inserts the job between them.
+    let isEnqueued = false;
+    while (!isEnqueued) {
+      isEnqueued =
+        (await updateWaitingJob(db, queue, accountId, priority)) ||
+        (await this.boss.send(queue.name, payload, {
+          db,
+          priority: priority ?? 0,
+          singletonKey: accountId,
+        })) !== null;
     }
     await notifyWorkers(db, queue);
   }
@@ -151,6 +162,9 @@ export class JobQueue
     }));
     const db = this.getConnection(manager);
     await this.boss.insert(queue.name, jobs, {db});
+    if (jobs.length >= BULK_JOB_COUNT) {
+      await analyzeJobTable(db);
+    }
     await notifyWorkers(db, queue);
   }
 
@@ -171,14 +185,16 @@ export class JobQueue
     }
   }
 
-  /** Outside a transaction, the explicit connection keeps pg-boss from opening one for each call. */
-  private getConnection(manager: EntityManager | undefined): Db {
-    const queryRunner = manager?.queryRunner;
+  /** Runs pg-boss's statements in the transaction of `manager`, or else each on a pooled connection. */
+  private getConnection(manager?: EntityManager): Db {
     return {
-      executeSql: async (text, values) =>
-        queryRunner
-          ? {rows: (await queryRunner.query(text, values, true)).records}
-          : this.boss.getDb().executeSql(text, values),
+      executeSql: async (text, values) => {
+        if (manager?.queryRunner) {
+          return executeSql(manager.queryRunner, text, values);
+        }
+        await using queryRunner = this.dataSource.createQueryRunner();
+        return await executeSql(queryRunner, text, values);
+      },
     };
   }
 }

@@ -1,6 +1,7 @@
 import {Logger} from '@nestjs/common';
 import {withTimeout} from 'es-toolkit';
-import type {Job, PgBoss} from 'pg-boss';
+import {setTimeout} from 'node:timers/promises';
+import type {Db, Job, PgBoss} from 'pg-boss';
 
 import {SECOND_MS} from '../common/durations.js';
 import type {JobHandler, JobPayload} from './queue.js';
@@ -10,15 +11,21 @@ export const HEARTBEAT_TIMEOUT_SECONDS = 10;
 const HEARTBEAT_INTERVAL_MS = (HEARTBEAT_TIMEOUT_SECONDS * SECOND_MS) / 4;
 /** Finds the retries that are due and the jobs whose notification was lost. */
 const POLL_INTERVAL_MS = SECOND_MS / 2;
+/** Under load, the jobs that end or arrive within this time share one delete and one fetch. */
+const MIN_FETCH_INTERVAL_MS = 10;
+/** pg-boss writes the batch size into the statement, so each size is prepared separately. */
+const MAX_BATCH_SIZE = 10;
 const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
- * Runs one queue's jobs, and fills all free slots with a single query.
+ * Runs one queue's jobs, which a single loop fetches and deletes in batches.
  * `boss.work` queries once per slot on every notification.
  */
 export class QueueWorker {
   private readonly logger = new Logger(QueueWorker.name);
   private readonly runsByJob = new Map<Job<JobPayload>, Promise<void>>();
+  /** They block their accounts' next jobs until they are deleted. */
+  private readonly completedJobs = new Set<Job<JobPayload>>();
   private fetchRequest = Promise.withResolvers<void>();
   private fetchLoop?: Promise<void>;
   private timers: NodeJS.Timeout[] = [];
@@ -26,6 +33,7 @@ export class QueueWorker {
 
   constructor(
     private readonly boss: PgBoss,
+    private readonly db: Db,
     private readonly queueName: string,
     private readonly concurrency: number,
     private readonly handler: JobHandler,
@@ -46,6 +54,7 @@ export class QueueWorker {
     await withTimeout(async () => {
       await this.fetchLoop;
       await Promise.all(this.runsByJob.values());
+      await this.deleteCompletedJobs();
     }, SHUTDOWN_TIMEOUT_MS).catch(this.logQueueError);
     this.timers.forEach(timer => clearInterval(timer));
   }
@@ -58,17 +67,36 @@ export class QueueWorker {
   private async runFetchLoop(): Promise<void> {
     while (!this.isStopping) {
       this.fetchRequest = Promise.withResolvers();
+      const minInterval = setTimeout(MIN_FETCH_INTERVAL_MS);
+      await this.deleteCompletedJobs().catch(this.logQueueError);
       await this.fillFreeSlots().catch(this.logQueueError);
-      await this.fetchRequest.promise;
+      await Promise.all([minInterval, this.fetchRequest.promise]);
+    }
+  }
+
+  private async deleteCompletedJobs(): Promise<void> {
+    const jobs = [...this.completedJobs];
+    if (jobs.length > 0) {
+      await this.boss.deleteJob(this.queueName, jobs, {db: this.db});
+      jobs.forEach(job => this.completedJobs.delete(job));
     }
   }
 
   private async fillFreeSlots(): Promise<void> {
-    const batchSize = this.concurrency - this.runsByJob.size;
+    const batchSize = Math.min(
+      this.concurrency - this.runsByJob.size,
+      MAX_BATCH_SIZE,
+    );
     if (batchSize === 0) {
       return;
     }
-    const jobs = await this.boss.fetch<JobPayload>(this.queueName, {batchSize});
+    const jobs = await this.boss.fetch<JobPayload>(this.queueName, {
+      batchSize,
+      db: this.db,
+    });
+    if (jobs.length === batchSize) {
+      this.requestFetch();
+    }
     for (const job of jobs) {
       const run = this.runJob(job)
         .catch(this.logQueueError)
@@ -85,7 +113,7 @@ export class QueueWorker {
     const {queueName} = this;
     try {
       await this.handler(job.data);
-      await this.boss.deleteJob(queueName, job);
+      this.completedJobs.add(job);
     } catch (error) {
       this.logger.warn(
         {err: error, queueName, accountId: job.data.accountId},

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, LessThanOrEqual, type Repository} from 'typeorm';
 
+import {JobDataSource} from '../database/job-data-source.js';
 import {Message} from '../messages/message.entity.js';
 import {PushEntry} from './push-entry.entity.js';
 import type {JoinedEntry, Recipient} from './push-plan.js';
@@ -15,17 +16,20 @@ export interface SentPush {
   createdAt: Date;
 }
 
-/** The queries of the push jobs. */
+/** The queries of the push jobs. Those that scan all accounts use the default pool. */
 @Injectable()
 export class PushOutbox {
   private readonly entries: Repository<PushEntry>;
 
-  constructor(private readonly dataSource: DataSource) {
-    this.entries = dataSource.getRepository(PushEntry);
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly jobDataSource: JobDataSource,
+  ) {
+    this.entries = jobDataSource.getRepository(PushEntry);
   }
 
   async findRecipient(accountId: string): Promise<Recipient | undefined> {
-    const [recipient] = await this.dataSource.query<Recipient[]>(
+    const [recipient] = await this.jobDataSource.query<Recipient[]>(
       `SELECT "pushEnabled", "pushToken", "hidePushContent", timezone,
               "quietHoursEnabled", "quietHoursStart", "quietHoursEnd",
               "reconnectRequiredAt" IS NOT NULL AS "reconnectRequired",
@@ -77,7 +81,9 @@ export class PushOutbox {
   }
 
   hasSentPushes(sentBefore: Date): Promise<boolean> {
-    return this.entries.existsBy({sentAt: LessThanOrEqual(sentBefore)});
+    return this.dataSource.manager.existsBy(PushEntry, {
+      sentAt: LessThanOrEqual(sentBefore),
+    });
   }
 
   listSentPushes(sentBefore: Date): Promise<SentPush[]> {

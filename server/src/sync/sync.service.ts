@@ -1,9 +1,9 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {DataSource} from 'typeorm';
 
 import {Account} from '../accounts/account.entity.js';
 import {SECOND_MS, addMilliseconds} from '../common/durations.js';
 import {Clock} from '../config/clock.js';
+import {JobDataSource} from '../database/job-data-source.js';
 import {GmailClientFactory} from '../gmail/gmail-client.factory.js';
 import {isGmailError} from '../gmail/gmail-error.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
@@ -26,7 +26,7 @@ const MAX_HISTORY_AGE_MS = 5 * SECOND_MS;
 export class SyncService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
-    private readonly dataSource: DataSource,
+    private readonly dataSource: JobDataSource,
     private readonly gmailClientFactory: GmailClientFactory,
     private readonly jobQueue: JobQueue,
     private readonly labelWriterService: LabelWriterService,

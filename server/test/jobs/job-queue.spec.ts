@@ -1,4 +1,6 @@
+import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
+import type {EntityManager} from 'typeorm';
 import {
   afterAll,
   beforeAll,
@@ -8,6 +10,7 @@ import {
   onTestFinished,
 } from 'vitest';
 
+import {JobDataSource} from '../../src/database/job-data-source.js';
 import {JobQueue} from '../../src/jobs/job-queue.service.js';
 import type {Queue} from '../../src/jobs/queue.js';
 import {type TestServer, startTestServer, waitUntil} from '../support/index.js';
@@ -18,7 +21,7 @@ interface JobRun extends PromiseWithResolvers<void> {
 
 let server: TestServer;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({environment: {JOB_CONCURRENCY: '25'}});
 });
 afterAll(() => server.close());
 
@@ -26,7 +29,10 @@ afterAll(() => server.close());
 async function startQueue(maxConcurrency?: number) {
   const queue: Queue = {name: `test-${randomUUID()}`, maxConcurrency};
   const runs: JobRun[] = [];
-  const jobQueue = new JobQueue(server.stack.config);
+  const jobQueue = new JobQueue(
+    server.stack.config,
+    server.stack.app.get(JobDataSource),
+  );
   await jobQueue.onModuleInit();
   await jobQueue.registerWorker(queue, ({accountId}) => {
     const run = {accountId, ...Promise.withResolvers<void>()};
@@ -44,6 +50,8 @@ async function startQueue(maxConcurrency?: number) {
   return {
     enqueue: (accountId: string, priority?: number) =>
       jobQueue.enqueue(queue, {accountId}, {priority}),
+    enqueueInTransaction: (manager: EntityManager, accountId: string) =>
+      jobQueue.enqueue(queue, {accountId}, {manager}),
     enqueueAll: (accountIds: string[]) =>
       jobQueue.enqueueForAccounts(queue, accountIds),
     waitForRun: (index: number) => waitUntil(() => runs[index]),
@@ -53,6 +61,14 @@ async function startQueue(maxConcurrency?: number) {
         [queue.name],
       ),
   };
+}
+
+async function countJobRowsRead(manager: EntityManager) {
+  const [{rowCount}] = await manager.query(
+    `SELECT sum(seq_tup_read + idx_tup_fetch)::int AS "rowCount"
+     FROM pg_stat_xact_user_tables WHERE schemaname = 'pgboss'`,
+  );
+  return rowCount;
 }
 
 describe('a queue', () => {
@@ -105,6 +121,47 @@ describe('a queue', () => {
     firstRun.resolve();
 
     expect(await queue.waitForRun(1)).toMatchObject({accountId: 'high'});
+  });
+
+  it('runs more jobs at once than one fetch returns', async () => {
+    const queue = await startQueue(25);
+
+    await queue.enqueueAll(range(25).map(String));
+
+    expect(await queue.waitForRun(24)).toBeDefined();
+  });
+
+  it('does not start a waiting job while a transaction that requested it is open', async () => {
+    const queue = await startQueue(1);
+    await queue.enqueue('running');
+    const firstRun = await queue.waitForRun(0);
+    await queue.enqueue('locked');
+    await queue.enqueue('later');
+
+    const secondRun = await server.dataSource.transaction(async manager => {
+      await queue.enqueueInTransaction(manager, 'locked');
+      firstRun.resolve();
+      return queue.waitForRun(1);
+    });
+
+    expect(secondRun).toMatchObject({accountId: 'later'});
+  });
+
+  it('reads a backlog at most once per enqueue when the statistics predate it', async () => {
+    const backlogSize = 500;
+    const otherQueue = await startQueue(1);
+    await otherQueue.enqueueAll(range(30).map(String));
+    await server.dataSource.query('ANALYZE pgboss.job');
+    const queue = await startQueue(1);
+    await queue.enqueueAll(range(backlogSize).map(String));
+
+    const rowCount = await server.dataSource.transaction(async manager => {
+      const initialCount = await countJobRowsRead(manager);
+      await queue.enqueueInTransaction(manager, 'new');
+      return (await countJobRowsRead(manager)) - initialCount;
+    });
+
+    expect(rowCount).toBeLessThan(2 * backlogSize);
   });
 
   it('retries a failed job', async () => {
