@@ -2,14 +2,19 @@ import type {EntityManager} from 'typeorm';
 
 import type {Message} from './message.entity.js';
 
-/** Plain SQL, because every sync runs it several times and `findBy` costs more than the query. */
-export function findMessagesByIds(
+/**
+ * Reads `columns`, or else all columns. Plain SQL, because every sync runs it
+ * several times and `findBy` costs more than the query.
+ */
+export function findMessagesByIds<Column extends keyof Message = keyof Message>(
   manager: EntityManager,
   accountId: string,
   messageIds: string[],
-): Promise<Message[]> {
+  columns?: readonly Column[],
+): Promise<Pick<Message, Column>[]> {
+  const selection = columns?.map(column => `"${column}"`).join(', ') ?? '*';
   return manager.query(
-    'SELECT * FROM message WHERE "accountId" = $1 AND id = ANY($2)',
+    `SELECT ${selection} FROM message WHERE "accountId" = $1 AND id = ANY($2)`,
     [accountId, messageIds],
   );
 }

@@ -9,9 +9,17 @@ import {ignoreGmailErrors, isGmailError} from '../gmail/gmail-error.js';
 import {INBOX} from '../gmail/system-labels.js';
 import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
 import {Message} from '../messages/message.entity.js';
-import {computeLabelModification} from '../triage/compute-label-modification.js';
+import {
+  LABEL_STATE_COLUMNS,
+  computeLabelModification,
+} from '../triage/compute-label-modification.js';
 import {LabelChange} from '../triage/label-change.entity.js';
 import {LabelWrite} from './label-write.entity.js';
+import {
+  confirmLabelWrites,
+  insertLabelWrites,
+  listLabelChanges,
+} from './outbox-queries.js';
 import {type WriteResult, sendLabelWrites} from './send-label-writes.js';
 import type {SyncRun} from './sync-run.js';
 import {ensureTriageLabels} from './triage-labels.js';
@@ -29,10 +37,7 @@ export class LabelWriterService {
 
   /** Resolves the Triage labels, and returns the outbox as the groups to apply, in order. */
   async prepareGroups(run: SyncRun): Promise<LabelChange[][]> {
-    const changes = await run.reader.find(LabelChange, {
-      where: {accountId: run.account.id},
-      order: {sequence: 'ASC'},
-    });
+    const changes = await listLabelChanges(run.reader, run.account.id);
     await this.resolveLabels(run);
     const groups = [...Map.groupBy(changes, change => change.groupId).values()];
     return groups.flatMap(rows => chunk(rows, MAX_GROUP_SIZE));
@@ -105,33 +110,33 @@ export class LabelWriterService {
       changes.map(change => change.messageId),
     ).difference(new Set(unconfirmedWrites.map(write => write.messageId)));
 
-    const writes: LabelWrite[] = [];
+    const writes: Omit<LabelWrite, 'id'>[] = [];
     const upToDateIds = new Set<string>();
-    for (const message of await findMessagesByIds(manager, accountId, [
-      ...writableIds,
-    ])) {
+    for (const message of await findMessagesByIds(
+      manager,
+      accountId,
+      [...writableIds],
+      LABEL_STATE_COLUMNS,
+    )) {
       const modification = computeLabelModification(
         message,
         account.triageLabelIds,
       );
       if (modification) {
-        writes.push(
-          manager.create(LabelWrite, {
-            ...modification,
-            accountId,
-            messageId: message.id,
-            removesInbox: modification.removeLabelIds.includes(INBOX),
-            confirmed: false,
-            expiresAt: addMilliseconds(now, WRITE_LIFETIME_MS),
-          }),
-        );
+        writes.push({
+          ...modification,
+          accountId,
+          messageId: message.id,
+          removesInbox: modification.removeLabelIds.includes(INBOX),
+          confirmed: false,
+          expiresAt: addMilliseconds(now, WRITE_LIFETIME_MS),
+        });
       } else {
         upToDateIds.add(message.id);
       }
     }
     await this.deleteChanges(manager, changes, upToDateIds);
-    await manager.insert(LabelWrite, writes);
-    return writes;
+    return insertLabelWrites(manager, writes);
   }
 
   private async saveResults(
@@ -148,7 +153,7 @@ export class LabelWriterService {
       const messageIds = outcomeResults.map(({write}) => write.messageId);
       switch (outcome) {
         case 'confirmed':
-          await this.confirmWrites(manager, writeIds);
+          await confirmLabelWrites(manager, writeIds);
           await this.deleteChanges(manager, changes, new Set(messageIds));
           break;
         case 'messageDeleted':
@@ -169,23 +174,6 @@ export class LabelWriterService {
       // A Triage label was deleted in Gmail; the retry resolves the ids again.
       await manager.update(Account, accountId, {triageLabelIds: null});
     }
-  }
-
-  /** Also applies the writes to their messages' known labels. */
-  private async confirmWrites(
-    manager: EntityManager,
-    writeIds: string[],
-  ): Promise<void> {
-    await manager.query(
-      `WITH confirmed_write AS (UPDATE label_write SET confirmed = true WHERE id = ANY($1) RETURNING *)
-       UPDATE message
-       SET "gmailLabelIds" = ARRAY(
-         SELECT unnest("gmailLabelIds" || "addLabelIds") EXCEPT SELECT unnest("removeLabelIds")
-       )
-       FROM confirmed_write
-       WHERE message."accountId" = confirmed_write."accountId" AND message.id = "messageId"`,
-      [writeIds],
-    );
   }
 
   private async deleteChanges(

@@ -19,6 +19,7 @@ import {recordUsageEvents} from '../usage/record-usage-events.js';
 import type {FetchedHistory} from './fetch-history.js';
 import {LabelWrite} from './label-write.entity.js';
 import {type LabelEvent, mirrorLabelEvents} from './mirror-label-events.js';
+import {listLabelWrites} from './outbox-queries.js';
 
 /** More threads than this, read between two syncs, were marked as read in bulk. */
 const MAX_OPENED_THREAD_COUNT = 3;
@@ -60,10 +61,7 @@ export class MirrorService {
       // The known labels already include confirmed writes, so those produce no difference.
       await manager.delete(LabelWrite, {accountId, confirmed: true});
     }
-    const writes = await manager.find(LabelWrite, {
-      where: {accountId},
-      order: {id: 'ASC'},
-    });
+    const writes = await listLabelWrites(manager, accountId);
     const updates = await this.computeUpdates(
       manager,
       context,

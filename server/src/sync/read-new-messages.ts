@@ -16,6 +16,13 @@ const READ_CONCURRENCY = 10;
 /** 4,000 of the 6,000 units that Gmail allows per minute. */
 const MAX_READS_PER_MINUTE = 200;
 const MAX_NOT_FOUND_COUNT = 6;
+const IMPORT_STATE_COLUMNS = [
+  'id',
+  'imported',
+  'labelled',
+  'archived',
+  'gmailLabelIds',
+] as const satisfies (keyof Message)[];
 
 export interface NewMessage {
   metadata: MessageMetadata;
@@ -126,6 +133,7 @@ async function excludeKnownMessages(
     run.reader,
     run.account.id,
     reads.map(read => read.messageId),
+    IMPORT_STATE_COLUMNS,
   );
   const knownMessagesById = new Map(
     knownMessages.map(message => [message.id, message]),
@@ -137,7 +145,9 @@ async function excludeKnownMessages(
 }
 
 /** The import or a Gmail search can store a new message first; the sync still sorts it. */
-export function isUntouchedImport(message: Message): boolean {
+export function isUntouchedImport(
+  message: Pick<Message, (typeof IMPORT_STATE_COLUMNS)[number]>,
+): boolean {
   return (
     message.imported &&
     !message.labelled &&

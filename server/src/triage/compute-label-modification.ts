@@ -3,9 +3,21 @@ import type {LabelModification} from '../gmail/gmail.types.js';
 import {INBOX, UNREAD} from '../gmail/system-labels.js';
 import type {Message} from '../messages/message.entity.js';
 
+/** The columns that decide a message's labels. */
+export const LABEL_STATE_COLUMNS = [
+  'id',
+  'intray',
+  'labelled',
+  'unread',
+  'archived',
+  'trashed',
+  'heldUntil',
+  'gmailLabelIds',
+] as const satisfies (keyof Message)[];
+
 /** Returns the desired labels minus the last known ones, or undefined when there is nothing to write. */
 export function computeLabelModification(
-  message: Message,
+  message: Pick<Message, (typeof LABEL_STATE_COLUMNS)[number]>,
   triageLabelIds: TriageLabelIds | null,
 ): LabelModification | undefined {
   if (message.trashed) {

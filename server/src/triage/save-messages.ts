@@ -2,9 +2,7 @@ import {isEqual, pick} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import type {EntityManager} from 'typeorm';
 
-import {insertIgnoringConflicts} from '../database/insert-ignoring-conflicts.js';
 import type {Message} from '../messages/message.entity.js';
-import {LabelChange} from './label-change.entity.js';
 import type {MessageUpdate} from './message-transitions.js';
 
 const STATE_COLUMNS = [
@@ -50,14 +48,19 @@ export async function saveMessageStates(
 }
 
 /** Adds `messages` to the outbox as one group, which the next sync writes to Gmail. */
-export function enqueueLabelChanges(
+export async function enqueueLabelChanges(
   manager: EntityManager,
   messages: Pick<Message, 'accountId' | 'id'>[],
 ): Promise<void> {
-  const groupId = randomUUID();
-  return insertIgnoringConflicts(
-    manager,
-    LabelChange,
-    messages.map(({accountId, id}) => ({accountId, messageId: id, groupId})),
-  );
+  if (messages.length > 0) {
+    await manager.query(
+      `INSERT INTO label_change ("accountId", "messageId", "groupId")
+       SELECT unnest($1::uuid[]), unnest($2::text[]), $3`,
+      [
+        messages.map(message => message.accountId),
+        messages.map(message => message.id),
+        randomUUID(),
+      ],
+    );
+  }
 }
