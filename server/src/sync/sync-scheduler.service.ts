@@ -26,10 +26,11 @@ const ACCOUNTS_WITH_DUE_WORK = `
   ) AS due_work ON "accountId" = id
   WHERE ${IS_CONNECTED} AND "dueAt" > coalesce("lastScheduledAt", '-infinity')`;
 
+/** A sync that a notification or a user action caused counts as a poll. */
 const ACCOUNTS_TO_POLL = `
   SELECT id FROM account
   WHERE (${IS_CONNECTED} OR "deletionRequestedAt" IS NOT NULL)
-    AND coalesce("lastScheduledAt", '-infinity') <= $1::timestamptz - make_interval(secs => $2::integer)
+    AND greatest("lastScheduledAt", "lastSyncedAt", '-infinity') <= $1::timestamptz - make_interval(secs => $2::integer)
   ORDER BY "lastScheduledAt" NULLS FIRST
   -- Spreads the polls that are all due at once after downtime.
   LIMIT (SELECT greatest(100, 1.25 * count(*) / $2::integer) FROM account)`;

@@ -35,6 +35,17 @@ describe('reading history', () => {
     expect(account.getPushTitles()).toEqual([NOW_MAIL.from]);
   });
 
+  it('does not poll within one interval of a sync', async () => {
+    await server.advanceClock({seconds: 45});
+    await server.advanceClock({seconds: 25});
+    await account.deliverMessage(NOW_MAIL);
+    const readCount = listCalls(account, 'history.list').length;
+
+    await server.advanceClock({seconds: 25});
+
+    expect(listCalls(account, 'history.list')).toHaveLength(readCount);
+  });
+
   it('follows a history page that holds only a page token', async () => {
     account.mailbox.faults.inject({kind: 'emptyHistoryPage'});
 
