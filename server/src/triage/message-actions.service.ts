@@ -1,22 +1,22 @@
 import {Injectable} from '@nestjs/common';
-import {Any, DataSource, type EntityManager} from 'typeorm';
+import {DataSource, type EntityManager} from 'typeorm';
 
 import type {Account} from '../accounts/account.entity.js';
 import {assertConnected} from '../accounts/assert-connected.js';
 import {lockAccount} from '../accounts/lock-account.js';
 import {Clock} from '../config/clock.js';
 import {JobQueue} from '../jobs/job-queue.service.js';
+import {findMessagesByIds} from '../messages/find-messages-by-ids.js';
 import type {ScheduledIntray} from '../messages/intray.js';
 import {createMessageNotFoundError} from '../messages/message-errors.js';
 import {type MessageDto, mapMessage} from '../messages/message.dto.js';
-import {Message} from '../messages/message.entity.js';
+import type {Message} from '../messages/message.entity.js';
 import type {SortingContext} from '../sorting/sorting-context.js';
 import {SortingService} from '../sorting/sorting.service.js';
 import {enqueueSync} from '../sync/sync.queue.js';
 import {recordUsageEvents} from '../usage/record-usage-events.js';
 import {HoldsService} from './holds.service.js';
 import {applyMessageChanges} from './message-transitions.js';
-import {ProcessedAction} from './processed-action.entity.js';
 import {enqueueLabelChanges, saveMessageStates} from './save-messages.js';
 import type {
   MessageChanges,
@@ -64,14 +64,18 @@ export class MessageActionsService {
     );
     const hasExpectedVersion = ({id, version}: Message) =>
       (expectedVersions.get(id) ?? version) === version;
-    const where = {accountId, id: Any([...expectedVersions.keys()])};
+    const messageIds = [...expectedVersions.keys()];
 
     await this.runAction(
       accountId,
       idempotencyKey,
       async (manager, account) => {
         const context = await this.sortingService.loadContext(manager, account);
-        const messages = await manager.findBy(Message, where);
+        const messages = await findMessagesByIds(
+          manager,
+          accountId,
+          messageIds,
+        );
         await this.applyChanges(
           manager,
           context,
@@ -80,9 +84,10 @@ export class MessageActionsService {
         );
       },
     );
-    const updatedMessages = await this.dataSource.manager.findBy(
-      Message,
-      where,
+    const updatedMessages = await findMessagesByIds(
+      this.dataSource.manager,
+      accountId,
+      messageIds,
     );
     return {items: updatedMessages.map(mapMessage)};
   }
@@ -107,21 +112,29 @@ export class MessageActionsService {
     return this.dataSource.transaction(async manager => {
       const account = await lockAccount(manager, accountId);
       assertConnected(account);
-      if (idempotencyKey) {
-        if (
-          await manager.existsBy(ProcessedAction, {accountId, idempotencyKey})
-        ) {
-          return;
-        }
-        await manager.insert(ProcessedAction, {
-          accountId,
-          idempotencyKey,
-          processedAt: this.clock.now(),
-        });
+      if (
+        idempotencyKey &&
+        !(await this.recordIdempotencyKey(manager, accountId, idempotencyKey))
+      ) {
+        return;
       }
       await action(manager, account);
       await enqueueSync(this.jobQueue, accountId, manager);
     });
+  }
+
+  /** Returns false when `idempotencyKey` was already recorded. */
+  private async recordIdempotencyKey(
+    manager: EntityManager,
+    accountId: string,
+    idempotencyKey: string,
+  ): Promise<boolean> {
+    const insertedRows = await manager.query<unknown[]>(
+      `INSERT INTO processed_action ("accountId", "idempotencyKey", "processedAt")
+       VALUES ($1, $2, $3) ON CONFLICT DO NOTHING RETURNING 1`,
+      [accountId, idempotencyKey, this.clock.now()],
+    );
+    return insertedRows.length > 0;
   }
 
   private async applyChanges(
