@@ -112,11 +112,7 @@ const MessageRow = ({
             style={styles.fill}>
             {message.snippet}
           </Text>
-          {tag && (
-            <View style={styles.tag}>
-              <Tag {...tag} />
-            </View>
-          )}
+          {tag && <Tag {...tag} style={styles.tag} />}
         </View>
       </View>
     </Touchable>
@@ -138,5 +134,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21},
   fill: {flex: 1},
   medium: {fontWeight: '500'},
-  tag: {maxWidth: '55%'},
+  tag: {flexShrink: 0, maxWidth: '55%'},
 }));

@@ -1,5 +1,4 @@
 import {type PropsWithChildren, useLayoutEffect, useState} from 'react';
-import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -27,6 +26,7 @@ const RETURN_ANIMATION = {duration: 180};
 /** An archived row is normally gone before this delay ends. */
 const ARCHIVE_RETURN_DELAY_MS = 300;
 
+/** Must be the only child of its list cell, which the panels fill. */
 const SwipeableRow = ({
   messageId,
   enabled,
@@ -83,19 +83,18 @@ const SwipeableRow = ({
   });
 
   return (
-    <View style={styles.container}>
+    <>
       {hasPanels && <SwipeAction action="archive" rowOffset={offset} />}
       {hasPanels && <SwipeAction action="move" rowOffset={offset} />}
       <GestureDetector gesture={gesture}>
         <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 };
 
 export default SwipeableRow;
 
 const useStyles = createThemedStyles(({colors}) => ({
-  container: {overflow: 'hidden'},
   row: {backgroundColor: colors.background},
 }));

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, type TextStyle} from 'react-native';
 
 import {type Tone, spacing, useTheme} from 'src/theme';
 
@@ -7,20 +7,23 @@ import Text from './Text';
 type TagProps = {
   label: string;
   tone: Tone;
+  style?: StyleProp<TextStyle>;
 };
 
-const Tag = ({label, tone}: TagProps) => {
+const Tag = ({label, tone, style}: TagProps) => {
   const {foreground, background} = useTheme().tones[tone];
 
   return (
-    <View style={[styles.tag, {backgroundColor: background}]}>
-      <Text
-        variant="captionStrong"
-        numberOfLines={1}
-        style={{color: foreground}}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="captionStrong"
+      numberOfLines={1}
+      style={[
+        styles.tag,
+        {color: foreground, backgroundColor: background},
+        style,
+      ]}>
+      {label}
+    </Text>
   );
 };
 
@@ -30,6 +33,7 @@ const styles = StyleSheet.create({
   tag: {
     flexShrink: 1,
     maxWidth: '100%',
+    overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: 8,
