@@ -2,7 +2,12 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 
 import type {Intray, Message} from 'src/apis/generatedApi';
 import {hasSameItems} from 'src/helpers/arrays';
-import {isListedIn, listIds, sortInListOrder} from 'src/helpers/messages';
+import {
+  compareNewestFirst,
+  isListedIn,
+  listIds,
+  sortInListOrder,
+} from 'src/helpers/messages';
 import {selectAccount} from 'src/redux/accountSlice';
 import type {RootState} from 'src/redux/store';
 
@@ -21,29 +26,53 @@ import {selectPendingActions} from './queueSlice';
 
 export {selectPendingActionCount, selectPendingActions} from './queueSlice';
 
-/**
- * Looks up a cached message with the pending actions applied, in queue order.
- * It is a function so that an action does not copy the whole cache.
- */
-export const selectMessageLookup = createSelector(
+const createLookup =
+  (
+    confirmedMessages: Record<string, Message>,
+    predictedMessages: Map<string, Message>,
+  ): MessageLookup =>
+  id =>
+    predictedMessages.get(id) ?? confirmedMessages[id];
+
+/** The messages that the pending actions affect, with those actions applied in queue order. */
+const selectPredictedMessages = createSelector(
   [selectConfirmedMessages, selectPendingActions],
-  (confirmedMessages, actions): MessageLookup => {
+  (confirmedMessages, actions) => {
     const predictedMessages = new Map<string, Message>();
-    const getMessage = (id: string) =>
-      predictedMessages.get(id) ?? confirmedMessages[id];
+    const getMessage = createLookup(confirmedMessages, predictedMessages);
     for (const action of actions) {
       for (const message of predictMessages(action, getMessage)) {
         predictedMessages.set(message.id, message);
       }
     }
-    return getMessage;
+    return predictedMessages;
   },
 );
 
+/**
+ * Looks up a cached message with the pending actions applied.
+ * It is a function so that an action does not copy the whole cache.
+ */
+export const selectMessageLookup = createSelector(
+  [selectConfirmedMessages, selectPredictedMessages],
+  createLookup,
+);
+
+const selectHasPendingSectionChange = createSelector(
+  [selectConfirmedMessages, selectPredictedMessages],
+  (confirmedMessages, predictedMessages) =>
+    [...predictedMessages.values()].some(
+      ({id, section}) => section !== confirmedMessages[id]?.section,
+    ),
+);
+
+/** Newest first. */
 export const selectCachedMessages = createSelector(
   [selectMessageLookup, selectConfirmedMessages],
   (getMessage, confirmedMessages) =>
-    findMessages(getMessage, Object.keys(confirmedMessages)),
+    findMessages(getMessage, Object.keys(confirmedMessages)).sort(
+      compareNewestFirst,
+    ),
 );
 
 export const selectMessage = (
@@ -54,21 +83,33 @@ export const selectMessage = (
 export const selectMessages = (state: RootState, ids: string[]): Message[] =>
   findMessages(selectMessageLookup(state), ids);
 
-const createListSelector = (intray: Intray) =>
-  createSelector(
+const createListSelector = (intray: Intray) => {
+  // Memoised separately, so that queuing an archive neither looks up nor sorts the loaded rows.
+  const selectConfirmedRows = createSelector(
     [
-      selectMessageLookup,
+      selectConfirmedMessages,
       (state: RootState) => selectCachedList(state, intray).ids,
     ],
-    (getMessage, ids) =>
-      sortInListOrder(
-        findMessages(getMessage, ids).filter(message =>
-          isListedIn(message, intray),
-        ),
-      ),
+    (confirmedMessages, ids) =>
+      sortInListOrder(findMessages(id => confirmedMessages[id], ids)),
+  );
+
+  return createSelector(
+    [
+      selectConfirmedRows,
+      selectPredictedMessages,
+      selectHasPendingSectionChange,
+    ],
+    (confirmedRows, predictedMessages, hasSectionChange) => {
+      const rows = confirmedRows
+        .map(message => predictedMessages.get(message.id) ?? message)
+        .filter(message => isListedIn(message, intray));
+      return hasSectionChange ? sortInListOrder(rows) : rows;
+    },
     // A change in one intray must not re-render the lists of the others.
     {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: hasSameItems}},
   );
+};
 
 const listSelectors = {
   now: createListSelector('now'),

@@ -155,6 +155,21 @@ describe('a list of several pages', () => {
   });
 });
 
+it('lists a row in the section that a pending move gives it', async () => {
+  const {getStore, setOnline} = await renderMail(
+    createMessages(2, {intray: 'daily', section: 'earlier'}),
+  );
+  await setOnline(false);
+  await changeMessage(getStore(), 'message-2', {intray: 'now'});
+
+  await changeMessage(getStore(), 'message-2', {intray: 'daily'});
+
+  expect(selectIntrayMessages(getStore().getState(), 'daily')).toMatchObject([
+    {id: 'message-2', section: 'held'},
+    {id: 'message-1', section: 'earlier'},
+  ]);
+});
+
 it('discards a response that arrives after sign-out', async () => {
   const {backend, getStore} = await renderApp();
   const deliverList = deferResponse(backend, /intray=now/);
