@@ -2,6 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {
   type PropsWithChildren,
   createContext,
+  startTransition,
   useCallback,
   useContext,
   useEffect,
@@ -65,7 +66,11 @@ const ToastProvider = ({children}: PropsWithChildren) => {
   const [insets, setInsets] = useState<BottomInset[]>([]);
 
   const controls = useMemo<ToastControls>(
-    () => ({showToast: setToast, hideToast: () => setToast(null)}),
+    () => ({
+      // The change that a toast reports commits first.
+      showToast: options => startTransition(() => setToast(options)),
+      hideToast: () => setToast(null),
+    }),
     [],
   );
 
