@@ -21,6 +21,7 @@ import SenderHeader from './SenderHeader';
 
 type MessageReaderProps = {messageId: string};
 
+/** The body's WebView is slow to start, so it mounts first. The buttons follow as the screen starts to slide in. */
 const MessageReader = ({messageId}: MessageReaderProps) => {
   const navigation = useNavigation();
   const {message, content, error, retry} = useOpenedMessage(messageId);
@@ -35,18 +36,20 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
 
   const header = (
     <StackHeader onBack={() => navigation.goBack()}>
-      <IconButton
-        icon="mail-unread-outline"
-        label="Mark unread"
-        disabled={!message || isDeleted}
-        onPress={markUnread}
-      />
-      <IconButton
-        icon="open-outline"
-        label="Open in browser"
-        disabled={!content}
-        onPress={() => content && openLink(content.webUrl)}
-      />
+      <DeferredContent>
+        <IconButton
+          icon="mail-unread-outline"
+          label="Mark unread"
+          disabled={!message || isDeleted}
+          onPress={markUnread}
+        />
+        <IconButton
+          icon="open-outline"
+          label="Open in browser"
+          disabled={!content}
+          onPress={() => content && openLink(content.webUrl)}
+        />
+      </DeferredContent>
     </StackHeader>
   );
 
@@ -55,7 +58,14 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
       scrollable
       padded
       header={header}
-      footer={message && !isDeleted && <MessageActionBar message={message} />}>
+      footer={
+        message &&
+        !isDeleted && (
+          <DeferredContent>
+            <MessageActionBar message={message} />
+          </DeferredContent>
+        )
+      }>
       {message && (
         <>
           <MessageTitle message={message} />
