@@ -6,11 +6,11 @@ import Icon from 'src/components/ui/Icon';
 import {INTRAY_ICONS, createThemedStyles, radii} from 'src/theme';
 
 import type {TabParamList} from './types';
+import {useTabUnreadCount} from './useTabUnreadCount';
 
 type TabBarIconProps = {
   tabName: keyof TabParamList;
   focused: boolean;
-  unreadCount?: number;
 };
 
 const TAB_ICONS = {
@@ -21,8 +21,9 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
-const TabBarIcon = ({tabName, focused, unreadCount = 0}: TabBarIconProps) => {
+const TabBarIcon = ({tabName, focused}: TabBarIconProps) => {
   const styles = useStyles();
+  const unreadCount = useTabUnreadCount(tabName);
   const iconName = TAB_ICONS[tabName];
 
   return (

@@ -5,9 +5,11 @@ import IntrayScreen from './screens/intray/IntrayScreen';
 import RulesScreen from './screens/rules/RulesScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
 import type {TabParamList} from './types';
-import {useIntrayTabOptions} from './useIntrayTabOptions';
 import {useTabScreenOptions} from './useTabScreenOptions';
 
+const NOW_OPTIONS = createTabOptions('Now');
+const DAILY_OPTIONS = createTabOptions('Daily');
+const WEEKLY_OPTIONS = createTabOptions('Weekly');
 const RULES_OPTIONS = createTabOptions('Rules');
 const SETTINGS_OPTIONS = createTabOptions('Settings');
 
@@ -15,22 +17,19 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TabNavigator = () => {
   const screenOptions = useTabScreenOptions();
-  const nowOptions = useIntrayTabOptions('now');
-  const dailyOptions = useIntrayTabOptions('daily');
-  const weeklyOptions = useIntrayTabOptions('weekly');
 
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      <Tab.Screen name="Now" component={IntrayScreen} options={nowOptions} />
+      <Tab.Screen name="Now" component={IntrayScreen} options={NOW_OPTIONS} />
       <Tab.Screen
         name="Daily"
         component={IntrayScreen}
-        options={dailyOptions}
+        options={DAILY_OPTIONS}
       />
       <Tab.Screen
         name="Weekly"
         component={IntrayScreen}
-        options={weeklyOptions}
+        options={WEEKLY_OPTIONS}
       />
       <Tab.Screen
         name="Rules"

@@ -1,16 +1,14 @@
 import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 
+import TabBarButton from './TabBarButton';
 import TabBarIcon from './TabBarIcon';
 import type {TabParamList} from './types';
 
+/** The button and the icon read the unread count themselves, because a changed option re-renders the navigator. */
 export const createTabOptions = (
   tabName: keyof TabParamList,
-  unreadCount = 0,
 ): BottomTabNavigationOptions => ({
-  tabBarAccessibilityLabel:
-    unreadCount > 0 ? `${tabName}, ${unreadCount} unread` : tabName,
   tabBarButtonTestID: `tab-${tabName}`,
-  tabBarIcon: ({focused}) => (
-    <TabBarIcon tabName={tabName} focused={focused} unreadCount={unreadCount} />
-  ),
+  tabBarButton: props => <TabBarButton {...props} tabName={tabName} />,
+  tabBarIcon: ({focused}) => <TabBarIcon tabName={tabName} focused={focused} />,
 });

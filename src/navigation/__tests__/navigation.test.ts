@@ -1,9 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createBackend} from 'dev/backend/createBackend';
 import {createMessage} from 'dev/backend/fixtures/messages';
 import {pressButton} from 'dev/testing/interactions';
-import {renderApp} from 'dev/testing/renderApp';
+import {advanceTime, renderApp} from 'dev/testing/renderApp';
 import {queueMessageChange} from 'src/redux/mail/queueThunks';
 
 it('applies pending actions to a tab’s unread count', async () => {
@@ -21,6 +21,28 @@ it('applies pending actions to a tab’s unread count', async () => {
   );
 
   expect(screen.getByLabelText('Now, 1 unread')).toBeOnTheScreen();
+});
+
+describe('touching a tab', () => {
+  const touchRulesTab = async () => {
+    const app = await renderApp();
+    await fireEvent(screen.getByTestId('tab-Rules'), 'pressIn');
+    await advanceTime(50);
+    return app;
+  };
+
+  it('loads its screen before the tap ends', async () => {
+    const {backend} = await touchRulesTab();
+
+    expect(backend.getRequests('GET /rules')).toHaveLength(1);
+  });
+
+  it('keeps the current tab in view', async () => {
+    await touchRulesTab();
+
+    expect(screen.getByRole('heading', {name: 'Now'})).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', {name: 'Rules'})).toBeNull();
+  });
 });
 
 it('offers a retry when the account fails to load', async () => {
