@@ -12,6 +12,7 @@ import OfflineBar from 'src/components/indicators/OfflineBar';
 import ListCell from 'src/components/messages/ListCell';
 import NextPageFooter from 'src/components/messages/NextPageFooter';
 import Screen from 'src/components/ui/Screen';
+import {useDrawDistance} from 'src/hooks/intray/useDrawDistance';
 import {useIntrayList} from 'src/hooks/intray/useIntrayList';
 import {useIntrayPolling} from 'src/hooks/intray/useIntrayPolling';
 import {useListStatus} from 'src/hooks/intray/useListStatus';
@@ -32,8 +33,11 @@ import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
 
-/** A long jump can mount dozens of rows at once, and FlashList would keep them all. */
-const MAX_RECYCLED_ROW_COUNT = 4;
+/**
+ * A steady scroll needs one spare row, beside the top header. FlashList would keep
+ * dozens after a long jump, and remounts spare rows when a removal is animated.
+ */
+const MAX_RECYCLED_ROW_COUNT = 2;
 
 const getItemKey = (item: ListItem) => item.id;
 
@@ -48,6 +52,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
   const {messages, isRefreshing, loadNextPage, refreshList} =
     useIntrayList(intray);
   const {isComplete, isLoadingNextPage} = useListStatus(intray);
+  const drawDistance = useDrawDistance();
   const presetOffer = usePresetOffer();
   const rowActions = useRowActions(listRef);
   const selection = useSelection(messages);
@@ -104,6 +109,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         CellRendererComponent={ListCell}
+        drawDistance={drawDistance}
         maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
