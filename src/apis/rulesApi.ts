@@ -62,6 +62,5 @@ export const {
   useListRulesQuery,
   usePreviewPresetsQuery,
   usePreviewRuleQuery,
-  useReorderRulesMutation,
   useUpdateRuleMutation,
 } = rulesApi;

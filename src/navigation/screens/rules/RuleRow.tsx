@@ -2,13 +2,15 @@ import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 
-import type {Rule} from 'src/apis/generatedApi';
 import Touchable from 'src/components/buttons/Touchable';
 import Toggle from 'src/components/input/Toggle';
 import Icon from 'src/components/ui/Icon';
 import IconTile from 'src/components/ui/IconTile';
 import ListRow from 'src/components/ui/ListRow';
 import {playSelectionHaptic} from 'src/helpers/haptics';
+import {formatRuleSummary} from 'src/helpers/ruleSummary';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectRule} from 'src/redux/ruleSelectors';
 import {
   INTRAY_ICONS,
   INTRAY_NAMES,
@@ -18,10 +20,10 @@ import {
 } from 'src/theme';
 
 type RuleRowProps = {
-  rule: Rule;
-  summary: string;
+  ruleId: string;
   index: number;
   isLast: boolean;
+  getLabelName: (labelId: string) => string;
   onPress: (ruleId: string) => void;
   onEnabledChange: (ruleId: string, enabled: boolean) => void;
   onDragStart: () => void;
@@ -33,10 +35,10 @@ const MOVE_UP_ACTION = {name: 'moveUp', label: 'Move up'};
 const MOVE_DOWN_ACTION = {name: 'moveDown', label: 'Move down'};
 
 const RuleRow = ({
-  rule,
-  summary,
+  ruleId,
   index,
   isLast,
+  getLabelName,
   onPress,
   onEnabledChange,
   onDragStart,
@@ -45,7 +47,11 @@ const RuleRow = ({
   const styles = useStyles();
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
+  const rule = useAppSelector(state => selectRule(state, ruleId));
+  if (!rule) return null;
+
   const {id, name, targetIntray, enabled} = rule;
+  const summary = formatRuleSummary(rule, getLabelName);
 
   const startDrag = () => {
     drag();

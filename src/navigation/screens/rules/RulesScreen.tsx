@@ -5,7 +5,6 @@ import ReorderableList, {
   type ReorderableListRenderItem,
 } from 'react-native-reorderable-list';
 
-import type {Rule} from 'src/apis/generatedApi';
 import RulesArtwork from 'src/components/artwork/RulesArtwork';
 import IconButton from 'src/components/buttons/IconButton';
 import EmptyState from 'src/components/ui/EmptyState';
@@ -14,8 +13,6 @@ import Screen from 'src/components/ui/Screen';
 import ScreenHeader from 'src/components/ui/ScreenHeader';
 import SettingsGroup from 'src/components/ui/SettingsGroup';
 import SettingsRow from 'src/components/ui/SettingsRow';
-import {formatRuleSummary} from 'src/helpers/ruleSummary';
-import {useLabelNames} from 'src/hooks/rules/useLabelNames';
 import {useRules} from 'src/hooks/rules/useRules';
 import type {TabScreenProps} from 'src/navigation/types';
 import {spacing} from 'src/theme';
@@ -29,8 +26,7 @@ const IDLE_WINDOW_SIZE = 5;
 const DRAG_WINDOW_SIZE = 21;
 
 const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
-  const {query, rules, setRuleEnabled, moveRule} = useRules();
-  const {getLabelName} = useLabelNames(rules.flatMap(rule => rule.conditions));
+  const {query, ruleIds, getLabelName, setRuleEnabled, moveRule} = useRules();
   const [windowSize, setWindowSize] = useState(IDLE_WINDOW_SIZE);
   const widenWindow = useCallback(() => setWindowSize(DRAG_WINDOW_SIZE), []);
   const paddingBottom = useBottomTabBarHeight();
@@ -39,13 +35,13 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
     [navigation],
   );
 
-  const renderItem = useCallback<ReorderableListRenderItem<Rule>>(
-    ({item: rule, index}) => (
+  const renderItem = useCallback<ReorderableListRenderItem<string>>(
+    ({item: ruleId, index}) => (
       <RuleRow
-        rule={rule}
-        summary={formatRuleSummary(rule, getLabelName)}
+        ruleId={ruleId}
         index={index}
-        isLast={index === rules.length - 1}
+        isLast={index === ruleIds.length - 1}
+        getLabelName={getLabelName}
         onPress={openEditor}
         onEnabledChange={setRuleEnabled}
         onDragStart={widenWindow}
@@ -53,7 +49,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
       />
     ),
     [
-      rules.length,
+      ruleIds.length,
       getLabelName,
       openEditor,
       setRuleEnabled,
@@ -62,7 +58,7 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
     ],
   );
 
-  const emptyState = query.data ? (
+  const emptyState = query.isLoaded ? (
     <EmptyState
       artwork={<RulesArtwork />}
       title="No rules yet."
@@ -95,8 +91,8 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
         </ScreenHeader>
       }>
       <ReorderableList
-        data={rules}
-        keyExtractor={rule => rule.id}
+        data={ruleIds}
+        keyExtractor={ruleId => ruleId}
         shouldUpdateActiveItem
         onReorder={({from, to}) => moveRule(from, to)}
         renderItem={renderItem}
@@ -105,8 +101,8 @@ const RulesScreen = ({navigation}: TabScreenProps<'Rules'>) => {
         strictMode
         ListHeaderComponent={
           <RulesListHeader
-            hasRules={rules.length > 0}
-            hasLoadError={query.isError && !query.data}
+            hasRules={ruleIds.length > 0}
+            hasLoadError={query.isError && !query.isLoaded}
           />
         }
         ListEmptyComponent={emptyState}
