@@ -3,8 +3,6 @@ import {deburr} from 'es-toolkit';
 
 import type {Message} from 'src/apis/generatedApi';
 
-import {compareNewestFirst} from './messages';
-
 const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
 
 const foldNonAscii = (text: string): string =>
@@ -21,15 +19,18 @@ const getSearchText = weakMapMemoize(
     foldText([fromName, fromAddress, subject, snippet].join(' ')),
 );
 
-/** Returns the messages that contain every word of `query`, ignoring case, accents and the style of quotes. */
+/** Returns the first `limit` messages that contain every word of `query`, ignoring case, accents and the style of quotes. */
 export const searchMessages = (
   messages: Message[],
   query: string,
+  limit = Infinity,
 ): Message[] => {
   const words = foldText(query).split(/\s+/);
-  return messages
-    .filter(message =>
-      words.every(word => getSearchText(message).includes(word)),
-    )
-    .sort(compareNewestFirst);
+  const matches: Message[] = [];
+  for (const message of messages) {
+    if (matches.length === limit) break;
+    const searchText = getSearchText(message);
+    if (words.every(word => searchText.includes(word))) matches.push(message);
+  }
+  return matches;
 };

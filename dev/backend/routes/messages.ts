@@ -10,6 +10,7 @@ import type {
   UpdatedMessages,
 } from 'src/apis/generatedApi';
 import {
+  compareNewestFirst,
   isHeld,
   isListedIn,
   isReleasedIn,
@@ -44,11 +45,14 @@ export const findMessage = (
   return message;
 };
 
+const searchNewestFirst = (messages: Message[], query: string) =>
+  searchMessages(messages, query).sort(compareNewestFirst);
+
 const filterMessages = ({
   state: {messages},
   query,
 }: RouteRequest): Message[] => {
-  if (query.query) return searchMessages(messages, query.query);
+  if (query.query) return searchNewestFirst(messages, query.query);
   if (query.held) return messages.filter(isHeld);
   return sortInListOrder(
     messages.filter(message => isListedIn(message, query.intray as Intray)),
@@ -99,7 +103,7 @@ export const messageRoutes: Routes = {
       state.messages.push(oldMessage);
     }
     return {
-      items: searchMessages(state.messages, query.query ?? ''),
+      items: searchNewestFirst(state.messages, query.query ?? ''),
       nextCursor: null,
     };
   },

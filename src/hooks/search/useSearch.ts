@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 
 import type {MessageQuery} from 'src/apis/messageQueryApi';
 import {searchMessages} from 'src/helpers/search';
@@ -11,6 +11,8 @@ import {selectCachedMessages} from 'src/redux/mail/selectors';
 export type SearchScope = 'device' | 'server' | 'gmail';
 
 const DEBOUNCE_DELAY_MS = 150;
+/** One screen of rows. The limit doubles whenever the list nears its end. */
+const INITIAL_MATCH_LIMIT = 10;
 
 const createMessageQuery = (
   scope: SearchScope,
@@ -22,16 +24,23 @@ const createMessageQuery = (
   return query === debouncedQuery ? {query} : undefined;
 };
 
-export const useSearch = () => {
-  const [text, setText] = useState('');
-  const [onlineScope, setOnlineScope] = useState<SearchScope>('server');
+export const useSearch = (query: string) => {
+  const [gmailQuery, setGmailQuery] = useState<string>();
+  const [matchLimit, setMatchLimit] = useState(INITIAL_MATCH_LIMIT);
   const isOnline = useAppSelector(selectIsOnline);
   const cachedMessages = useAppSelector(selectCachedMessages);
 
-  // The field commits a keystroke first, and the results follow.
-  const query = useDeferredValue(text.trim());
+  // Gmail searches spend quota, so each one is requested explicitly.
+  if (gmailQuery !== undefined && gmailQuery !== query) {
+    setGmailQuery(undefined);
+  }
+  if (!query && matchLimit !== INITIAL_MATCH_LIMIT) {
+    setMatchLimit(INITIAL_MATCH_LIMIT);
+  }
+
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
-  const scope = isOnline ? onlineScope : 'device';
+  const onlineScope = gmailQuery === query ? 'gmail' : 'server';
+  const scope: SearchScope = isOnline ? onlineScope : 'device';
   const results = useMessageQuery(
     createMessageQuery(scope, query, debouncedQuery),
   );
@@ -40,24 +49,26 @@ export const useSearch = () => {
   const cachedMatches = useMemo(
     () =>
       query && !results.isLoaded
-        ? searchMessages(cachedMessages, query)
+        ? searchMessages(cachedMessages, query, matchLimit)
         : undefined,
-    [cachedMessages, query, results.isLoaded],
+    [cachedMessages, query, matchLimit, results.isLoaded],
   );
+
+  const loadNextPage = () => {
+    if (cachedMatches?.length === matchLimit) {
+      startTransition(() => setMatchLimit(2 * matchLimit));
+    }
+    results.loadNextPage();
+  };
 
   return {
     ...results,
-    text,
     query,
     scope,
     messages: cachedMatches ?? results.messages,
     isLoading: isOnline && cachedMatches !== undefined && !results.hasError,
-    changeText: (nextText: string) => {
-      setText(nextText);
-      // Gmail searches spend quota, so each one is requested explicitly.
-      setOnlineScope('server');
-    },
-    searchGmail: () => setOnlineScope('gmail'),
+    loadNextPage,
+    searchGmail: () => setGmailQuery(query),
   };
 };
 

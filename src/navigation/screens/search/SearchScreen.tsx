@@ -1,86 +1,28 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDeferredValue, useState} from 'react';
 
-import type {Message} from 'src/apis/generatedApi';
-import ListCell from 'src/components/messages/ListCell';
-import MessageRow from 'src/components/messages/MessageRow';
-import NextPageFooter from 'src/components/messages/NextPageFooter';
 import Screen from 'src/components/ui/Screen';
-import {useOpenMessage} from 'src/hooks/messages/useOpenMessage';
-import {useSearch} from 'src/hooks/search/useSearch';
 import type {SignedInScreenProps} from 'src/navigation/types';
 
-import SearchEmptyState from './SearchEmptyState';
 import SearchHeader from './SearchHeader';
-import SearchScopeBar from './SearchScopeBar';
-
-// The server's results replace the cached ones, and may begin above them.
-const SCROLL_ANCHORING = {disabled: true};
+import SearchResults from './SearchResults';
 
 const SearchScreen = ({navigation}: SignedInScreenProps<'Search'>) => {
-  const search = useSearch();
-  const openMessage = useOpenMessage();
-  const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Message>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({animated: false});
-  }, [search.query, search.scope]);
-
-  const renderItem = useCallback<ListRenderItem<Message>>(
-    ({item}) => (
-      <MessageRow message={item} showLocation onPress={openMessage} />
-    ),
-    [openMessage],
-  );
+  const [text, setText] = useState('');
+  // The field commits a keystroke first, and the results follow.
+  const query = useDeferredValue(text.trim());
 
   return (
     <Screen
       header={
         <SearchHeader
-          text={search.text}
-          onChangeText={search.changeText}
+          text={text}
+          onChangeText={setText}
           onBack={() => navigation.goBack()}
         />
       }>
-      <SearchScopeBar search={search} />
-      <FlashList
-        ref={listRef}
-        testID="search-list"
-        data={search.messages}
-        renderItem={renderItem}
-        keyExtractor={message => message.id}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        CellRendererComponent={ListCell}
-        onEndReached={search.loadNextPage}
-        ListEmptyComponent={<SearchEmptyState search={search} />}
-        ListFooterComponent={
-          search.hasNextPage ? (
-            <NextPageFooter
-              isLoading={search.isLoadingNextPage}
-              onPress={search.loadNextPage}
-            />
-          ) : null
-        }
-        contentContainerStyle={[
-          search.messages.length === 0 && styles.emptyContent,
-          {paddingBottom: insets.bottom},
-        ]}
-      />
+      <SearchResults query={query} />
     </Screen>
   );
 };
 
 export default SearchScreen;
-
-const styles = StyleSheet.create({
-  emptyContent: {flexGrow: 1},
-});

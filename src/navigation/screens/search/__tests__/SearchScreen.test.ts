@@ -149,6 +149,16 @@ describe('offline', () => {
     expect(screen.getByText('Dinner on Thursday?')).toBeOnTheScreen();
   });
 
+  it('shows more matches near the end of the list', async () => {
+    const {setOnline} = await renderMail(createMessages(80));
+    await setOnline(false);
+    await searchFor('message');
+
+    for (const rowIndex of [10, 30, 70]) await scrollToRow('search', rowIndex);
+
+    expect(screen.getByText('Message 80')).toBeOnTheScreen();
+  });
+
   it('applies pending actions to the results', async () => {
     const {setOnline} = await renderApp();
     await setOnline(false);
