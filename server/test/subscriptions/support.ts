@@ -12,6 +12,8 @@ import {
   requireSuccess,
 } from '../support/index.js';
 
+export const INVALID_RECEIPT = {status: 400, body: {code: 'invalid_receipt'}};
+
 /** An account whose trial starts now, with a rule that sorts bank.test into Now. */
 export async function createTrialAccount(
   server: TestServer,
