@@ -107,7 +107,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListReleasedMessagesApiArg
     >({
       query: queryArg => ({
-        url: `/intrays/${encodeURIComponent(String(queryArg.intray))}/released`,
+        url: `/intrays/${encodeURIComponent(String(queryArg.intray))}/released-references`,
       }),
     }),
     searchGmail: build.query<SearchGmailApiResponse, SearchGmailApiArg>({
@@ -666,8 +666,15 @@ export type IntraySummaries = {
   daily: IntraySummary;
   weekly: IntraySummary;
 };
+export type ReleasedMessage = {
+  id: string;
+  receivedAt: string;
+  unread: boolean;
+  version: number;
+  section: MessageSection;
+};
 export type ReleasedMessages = {
-  items: Message[];
+  items: ReleasedMessage[];
 };
 export type MessagePage = {
   items: Message[];

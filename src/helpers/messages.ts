@@ -30,7 +30,10 @@ export const getSubject = ({subject}: Pick<Message, 'subject'>): string =>
   subject || '(no subject)';
 
 /** Compares strings, which is valid because the server formats every time in UTC. */
-export const compareNewestFirst = (first: Message, second: Message): number => {
+export const compareNewestFirst = (
+  first: Pick<Message, 'receivedAt'>,
+  second: Pick<Message, 'receivedAt'>,
+): number => {
   if (first.receivedAt === second.receivedAt) return 0;
   return first.receivedAt > second.receivedAt ? -1 : 1;
 };

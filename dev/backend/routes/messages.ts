@@ -139,10 +139,19 @@ export const messageRoutes: Routes = {
     },
   }),
 
-  'GET /intrays/:intray/released': ({state, params}): ReleasedMessages => ({
-    items: state.messages.filter(message =>
-      isReleasedIn(message, params.intray as Intray),
-    ),
+  'GET /intrays/:intray/released-references': ({
+    state,
+    params,
+  }): ReleasedMessages => ({
+    items: state.messages
+      .filter(message => isReleasedIn(message, params.intray as Intray))
+      .map(({id, receivedAt, unread, version, section}) => ({
+        id,
+        receivedAt,
+        unread,
+        version,
+        section,
+      })),
   }),
 
   'POST /intrays/:intray/release': ({state, params}) => {

@@ -21,7 +21,19 @@ export const intraySummariesSchema = z
   .meta({id: 'IntraySummaries'});
 export type IntraySummariesDto = z.infer<typeof intraySummariesSchema>;
 
+/** What the app needs to count and archive a message that it has not loaded. */
+const releasedMessageSchema = messageSchema
+  .pick({
+    id: true,
+    receivedAt: true,
+    unread: true,
+    version: true,
+    section: true,
+  })
+  .meta({id: 'ReleasedMessage'});
+export type ReleasedMessageDto = z.infer<typeof releasedMessageSchema>;
+
 export const releasedMessagesSchema = z
-  .object({items: z.array(messageSchema)})
+  .object({items: z.array(releasedMessageSchema)})
   .meta({id: 'ReleasedMessages'});
 export type ReleasedMessagesDto = z.infer<typeof releasedMessagesSchema>;

@@ -22,7 +22,7 @@ export class IntraysController {
     return this.intraysService.listIntrays(account);
   }
 
-  @Get(':intray/released')
+  @Get(':intray/released-references')
   @ApiOkResponse({standardSchema: releasedMessagesSchema})
   listReleasedMessages(
     @CurrentAccount() account: Account,

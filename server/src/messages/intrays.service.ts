@@ -10,18 +10,16 @@ import {computeNextRelease} from '../triage/compute-next-release.js';
 import type {
   IntraySummariesDto,
   IntraySummaryDto,
+  ReleasedMessageDto,
   ReleasedMessagesDto,
 } from './intray.dto.js';
 import type {MessageIntray, ScheduledIntray} from './intray.js';
 import {LISTED_MESSAGE} from './list-sections.js';
-import {
-  MESSAGE_DTO_COLUMNS,
-  type MessageDtoRow,
-  mapMessage,
-} from './message.dto.js';
 import {Message} from './message.entity.js';
 
 const MAX_RELEASED_COUNT = 3000;
+/** The format of `Date.prototype.toISOString`. */
+const RECEIVED_AT_ISO_SQL = `to_char("receivedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 type MessageCounts = Omit<IntraySummaryDto, 'nextReleaseAt'>;
 type CountRow = MessageCounts & {intray: MessageIntray};
@@ -70,25 +68,28 @@ export class IntraysService {
     accountId: string,
     intray: ScheduledIntray,
   ): Promise<ReleasedMessagesDto> {
-    const rows: MessageDtoRow[] = [];
-    // Each query follows an index. Rows are read raw, because entity hydration would dominate.
-    for (const inLatestRelease of [true, false]) {
-      const sectionRows = await this.dataSource
+    const items: ReleasedMessageDto[] = [];
+    // Each query follows an index. It selects the DTO itself, because converting dates in Node would dominate.
+    for (const section of ['released', 'earlier'] as const) {
+      const sectionItems = await this.dataSource
         .createQueryBuilder(Message, 'message')
-        .select(MESSAGE_DTO_COLUMNS.map(column => `"${column}"`))
+        .select(['id', 'unread', 'version'])
+        .addSelect(RECEIVED_AT_ISO_SQL, 'receivedAt')
+        .addSelect(':section::text', 'section')
+        .setParameters({section})
         .where({
           accountId,
           intray,
-          inLatestRelease,
+          inLatestRelease: section === 'released',
           heldUntil: IsNull(),
           ...LISTED_MESSAGE,
         })
         .orderBy('message.receivedAt', 'DESC')
-        .limit(MAX_RELEASED_COUNT - rows.length)
-        .getRawMany<MessageDtoRow>();
-      rows.push(...sectionRows);
+        .limit(MAX_RELEASED_COUNT - items.length)
+        .getRawMany<ReleasedMessageDto>();
+      items.push(...sectionItems);
     }
-    return {items: rows.map(mapMessage)};
+    return {items};
   }
 
   private countMessages(accountId: string): Promise<CountRow[]> {

@@ -27,7 +27,7 @@ it.each(['/messages', '/contacts', '/account'])(
 
 it.each([
   ['/rules/1/held-matches', 'id'],
-  ['/intrays/monthly/released', 'intray'],
+  ['/intrays/monthly/released-references', 'intray'],
   ['/messages/abc/attachments/-1', 'index'],
 ])('names the invalid parameter of %s', async (path, parameterName) => {
   expect(await account.api.get(path)).toMatchObject({

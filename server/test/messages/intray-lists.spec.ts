@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {pick, range} from 'es-toolkit';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {Account} from '../../src/accounts/account.entity.js';
@@ -141,17 +141,23 @@ describe('GET /intrays', () => {
   });
 });
 
-describe('GET /intrays/{intray}/released', () => {
+describe('GET /intrays/{intray}/released-references', () => {
   it('lists the mail that is not held, the latest release first', async () => {
-    const {body} = await account.api.get('/intrays/daily/released');
+    const expectedItems = (await account.listMessages('daily'))
+      .filter(({subject}) => ['Released', 'Earlier'].includes(subject))
+      .map(message =>
+        pick(message, ['id', 'receivedAt', 'unread', 'version', 'section']),
+      );
 
-    expect(body).toMatchObject({
-      items: [{subject: 'Released'}, {subject: 'Earlier'}],
-    });
+    const {body} = await account.api.get('/intrays/daily/released-references');
+
+    expect(body).toEqual({items: expectedItems});
   });
 
   it('refuses Now, which has no releases', async () => {
-    expect(await account.api.get('/intrays/now/released')).toMatchObject({
+    expect(
+      await account.api.get('/intrays/now/released-references'),
+    ).toMatchObject({
       status: 400,
     });
   });

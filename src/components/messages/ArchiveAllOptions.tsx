@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Message} from 'src/apis/generatedApi';
+import type {ReleasedMessage} from 'src/apis/generatedApi';
 import Button from 'src/components/buttons/Button';
 import {formatCount, formatNumber} from 'src/helpers/counts';
 import {spacing} from 'src/theme';
 
 type ArchiveAllOptionsProps = {
-  messages: Message[];
-  onArchive: (messages: Message[]) => void;
+  messages: ReleasedMessage[];
+  onArchive: (messages: ReleasedMessage[]) => void;
   onCancel: () => void;
 };
 

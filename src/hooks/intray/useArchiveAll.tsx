@@ -1,31 +1,29 @@
 import {useState} from 'react';
 
 import {getErrorMessage} from 'src/apis/apiErrors';
-import type {Message, ScheduledIntray} from 'src/apis/generatedApi';
+import type {ReleasedMessage, ScheduledIntray} from 'src/apis/generatedApi';
 import ArchiveAllOptions from 'src/components/messages/ArchiveAllOptions';
 import {useSheet} from 'src/contexts/SheetProvider';
 import {useToast} from 'src/contexts/ToastProvider';
-import {isReleasedIn, listIds} from 'src/helpers/messages';
 import {useMessageActions} from 'src/hooks/messages/useMessageActions';
 import {useAppStore} from 'src/redux/hooks';
-import {collectReleasedMessages} from 'src/redux/mail/releasedMessages';
-import {selectMessages} from 'src/redux/mail/selectors';
+import {
+  collectReleasedMessages,
+  selectStillReleased,
+} from 'src/redux/mail/releasedMessages';
 import {INTRAY_NAMES} from 'src/theme';
 
 export const useArchiveAll = (intray: ScheduledIntray) => {
   const store = useAppStore();
   const {openSheet, closeSheet} = useSheet();
   const {showToast} = useToast();
-  const {archiveMessages} = useMessageActions();
+  const {archiveAll} = useMessageActions();
   const [isCollecting, setIsCollecting] = useState(false);
 
-  const archiveReleased = (messages: Message[]) => {
+  const archiveReleased = (messages: ReleasedMessage[]) => {
     closeSheet();
     // A refresh may have changed a message while the sheet was open.
-    const currentMessages = selectMessages(store.getState(), listIds(messages));
-    archiveMessages(
-      listIds(currentMessages.filter(message => isReleasedIn(message, intray))),
-    );
+    archiveAll(intray, selectStillReleased(store.getState(), intray, messages));
   };
 
   const openArchiveAllSheet = async () => {

@@ -1,7 +1,12 @@
 import {uniqBy} from 'es-toolkit';
 import {useMemo} from 'react';
 
-import type {Intray, Message} from 'src/apis/generatedApi';
+import type {
+  Intray,
+  Message,
+  ReleasedMessage,
+  ScheduledIntray,
+} from 'src/apis/generatedApi';
 import type {ToastOptions} from 'src/components/indicators/Toast';
 import {useToast} from 'src/contexts/ToastProvider';
 import {formatCount} from 'src/helpers/counts';
@@ -9,9 +14,10 @@ import {getSenderName, listIds} from 'src/helpers/messages';
 import {useSenderRuleEditor} from 'src/hooks/rules/useSenderRuleEditor';
 import {useAppStore} from 'src/redux/hooks';
 import type {MessageChange} from 'src/redux/mail/commands';
-import {queueMessageChange} from 'src/redux/mail/queueThunks';
+import {queueArchiveAll, queueMessageChange} from 'src/redux/mail/queueThunks';
 import {selectMessages} from 'src/redux/mail/selectors';
 import {selectIsQueueFull} from 'src/redux/mail/storageLimits';
+import type {AppThunk} from 'src/redux/store';
 import {INTRAY_NAMES} from 'src/theme';
 
 /** "Archived", "Moved 3 emails to Now" or "Marked as read". */
@@ -45,12 +51,13 @@ export const useMessageActions = () => {
   const {openSenderRuleEditor} = useSenderRuleEditor();
 
   return useMemo(() => {
-    const changeMessages = (
-      messageIds: string[],
+    const queueWithUndo = (
+      queueChange: AppThunk<() => void>,
       change: MessageChange,
+      messageCount: number,
       secondaryAction?: ToastOptions['secondaryAction'],
     ) => {
-      if (messageIds.length === 0) return;
+      if (messageCount === 0) return;
       if (selectIsQueueFull(store.getState())) {
         showToast({
           message:
@@ -58,13 +65,25 @@ export const useMessageActions = () => {
         });
         return;
       }
-      const undoChange = store.dispatch(queueMessageChange(messageIds, change));
+      const undoChange = store.dispatch(queueChange);
       showToast({
-        message: describeChange(change, messageIds.length),
+        message: describeChange(change, messageCount),
         action: {label: 'Undo', onPress: undoChange},
         secondaryAction,
       });
     };
+
+    const changeMessages = (
+      messageIds: string[],
+      change: MessageChange,
+      secondaryAction?: ToastOptions['secondaryAction'],
+    ) =>
+      queueWithUndo(
+        queueMessageChange(messageIds, change),
+        change,
+        messageIds.length,
+        secondaryAction,
+      );
 
     const createRuleAction = (
       {id, fromName, fromAddress}: Message,
@@ -83,6 +102,12 @@ export const useMessageActions = () => {
     return {
       archiveMessages: (messageIds: string[]) =>
         changeMessages(messageIds, {archived: true}),
+      archiveAll: (intray: ScheduledIntray, messages: ReleasedMessage[]) =>
+        queueWithUndo(
+          queueArchiveAll(intray, messages),
+          {archived: true},
+          messages.length,
+        ),
       setMessagesUnread: (messageIds: string[], unread: boolean) =>
         changeMessages(messageIds, {unread}),
       moveMessages: (messageIds: string[], intray: Intray) => {

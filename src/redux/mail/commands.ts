@@ -10,7 +10,7 @@ export type MessageChange =
 type MessageReference = UpdateCommand['payload']['messages'][number];
 
 /** The limit of POST /messages/batch. */
-const MAX_BATCH_SIZE = 1000;
+export const MAX_BATCH_SIZE = 1000;
 
 /** The fields that each kind of command patches, and that its undo restores. */
 const PATCHED_FIELDS: Record<UpdateCommand['kind'], (keyof Message)[]> = {

@@ -1,10 +1,12 @@
+import {chunk} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
-import type {ScheduledIntray} from 'src/apis/generatedApi';
+import type {ReleasedMessage, ScheduledIntray} from 'src/apis/generatedApi';
 import {isHeld, listIds} from 'src/helpers/messages';
 import type {AppThunk} from 'src/redux/store';
 
 import {
+  MAX_BATCH_SIZE,
   type MessageChange,
   createUndoCommands,
   createUpdateCommands,
@@ -71,6 +73,36 @@ export const queueMessageChange =
           ),
         )
         .forEach(command => dispatch(queueCommand(command)));
+  };
+
+/** Returns a function that queues the undo. `messages` need not be cached. */
+export const queueArchiveAll =
+  (
+    intray: ScheduledIntray,
+    messages: ReleasedMessage[],
+  ): AppThunk<() => void> =>
+  dispatch => {
+    const queueBatch = (batch: ReleasedMessage[], archived: boolean) => {
+      const sign = archived ? -1 : 1;
+      const counts = {
+        totalCount: sign * batch.length,
+        heldCount: 0,
+        unreadCount: sign * batch.filter(message => message.unread).length,
+      };
+      const command: Command = {
+        kind: 'archive',
+        patch: {archived},
+        payload: {
+          messages: batch.map(({id, version}) => ({id, version})),
+          changes: {archived},
+        },
+      };
+      dispatch(queueCommand(command, {countChanges: {[intray]: counts}}));
+    };
+
+    const batches = chunk(messages, MAX_BATCH_SIZE);
+    batches.forEach(batch => queueBatch(batch, true));
+    return () => batches.forEach(batch => queueBatch(batch, false));
   };
 
 export const queueRelease =

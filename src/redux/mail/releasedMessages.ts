@@ -1,9 +1,10 @@
 import {
   type Message,
+  type ReleasedMessage,
   type ScheduledIntray,
   generatedApi,
 } from 'src/apis/generatedApi';
-import {UNCACHED} from 'src/apis/requests';
+import {UNCACHED, runQuery} from 'src/apis/requests';
 import {
   compareNewestFirst,
   isHeld,
@@ -11,19 +12,27 @@ import {
   listIds,
 } from 'src/helpers/messages';
 import {selectIsOnline} from 'src/redux/connectionSlice';
-import type {AppThunk} from 'src/redux/store';
+import type {AppThunk, RootState} from 'src/redux/store';
 
-import {selectCachedList} from './cacheSlice';
-import {fetchMessagePage} from './loadThunks';
-import {selectIntrayMessages, selectMessages} from './selectors';
+import {
+  messagesReceived,
+  selectCacheRevision,
+  selectCachedList,
+  selectConfirmedMessages,
+} from './cacheSlice';
+import {
+  selectIntrayMessages,
+  selectMessageLookup,
+  selectPendingMessageIds,
+} from './selectors';
 
 const {listReleasedMessages} = generatedApi.endpoints;
 
 /** Omits mail that `displayedMessages` shows as held, or that is newer than all of its released mail. */
 const omitLaterArrivals = (
-  messages: Message[],
+  messages: ReleasedMessage[],
   displayedMessages: Message[],
-): Message[] => {
+): ReleasedMessage[] => {
   const heldIds = new Set(listIds(displayedMessages.filter(isHeld)));
   const [newestMessage] = displayedMessages
     .filter(message => !isHeld(message))
@@ -36,24 +45,58 @@ const omitLaterArrivals = (
   );
 };
 
+/** Returns the current state of those `messages` that are still released in `intray`. */
+export const selectStillReleased = (
+  state: RootState,
+  intray: ScheduledIntray,
+  messages: ReleasedMessage[],
+): ReleasedMessage[] => {
+  const getMessage = selectMessageLookup(state);
+  const pendingIds = new Set(selectPendingMessageIds(state));
+  return messages.flatMap(message => {
+    const cachedMessage = getMessage(message.id);
+    if (cachedMessage) {
+      return isReleasedIn(cachedMessage, intray) ? cachedMessage : [];
+    }
+    // An earlier "Archive all" may still be queued.
+    return pendingIds.has(message.id) ? [] : message;
+  });
+};
+
+/** Also updates the cached rows that the response covers, whose `version` may be outdated. */
+const fetchReleasedMessages =
+  (intray: ScheduledIntray): AppThunk<Promise<ReleasedMessage[]>> =>
+  async (dispatch, getState) => {
+    const revision = selectCacheRevision(getState());
+    const {items} = await dispatch(
+      runQuery(listReleasedMessages.initiate({intray}, UNCACHED)),
+    );
+    const cachedMessages = selectConfirmedMessages(getState());
+    const messages = items.flatMap(item => {
+      const message = cachedMessages[item.id];
+      return message
+        ? {...message, ...item, intray, archived: false, heldUntil: null}
+        : [];
+    });
+    dispatch(messagesReceived({messages, revision}));
+    return items;
+  };
+
 /** Resolves to the released mail of the list as it is displayed now, including its unloaded pages while online. */
 export const collectReleasedMessages =
-  (intray: ScheduledIntray): AppThunk<Promise<Message[]>> =>
+  (intray: ScheduledIntray): AppThunk<Promise<ReleasedMessage[]>> =>
   async (dispatch, getState) => {
     const displayedMessages = selectIntrayMessages(getState(), intray);
-    const isReleased = (message: Message) => isReleasedIn(message, intray);
     if (
       selectCachedList(getState(), intray).extent === 'complete' ||
       !selectIsOnline(getState())
     ) {
-      return displayedMessages.filter(isReleased);
+      return displayedMessages.filter(message => isReleasedIn(message, intray));
     }
 
-    const {ids} = await dispatch(
-      fetchMessagePage(listReleasedMessages.initiate({intray}, UNCACHED)),
-    );
+    const messages = await dispatch(fetchReleasedMessages(intray));
     return omitLaterArrivals(
-      selectMessages(getState(), ids).filter(isReleased),
+      selectStillReleased(getState(), intray, messages),
       displayedMessages,
     );
   };

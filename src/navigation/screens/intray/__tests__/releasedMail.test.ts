@@ -54,6 +54,29 @@ describe('Archive all', () => {
     expect(screen.getByText('160 unread')).toBeOnTheScreen();
   });
 
+  it('restores the count of unloaded pages on an Undo while offline', async () => {
+    const {setOnline} = await renderDaily(createMessages(160, RELEASED));
+    await pressButton('Archive all');
+    await screen.findByText('Archive 160 emails');
+    await setOnline(false);
+    await pressButton('Archive 160 emails');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('160 unread')).toBeOnTheScreen();
+  });
+
+  it('sends the current version of loaded and unloaded rows', async () => {
+    const {backend} = await renderDaily(createMessages(150, RELEASED));
+    backend.state.messages.forEach(message => (message.version = 7));
+
+    await archiveAll('Archive 150 emails');
+
+    expect(backend.getRequests(BATCH_ROUTE)).toMatchObject([
+      {body: {messages: Array(150).fill({version: 7})}},
+    ]);
+  });
+
   it('leaves held mail', async () => {
     const {backend} = await renderDaily([
       ...createMessages(2, RELEASED),
