@@ -5,7 +5,7 @@ const APPLICATION_ID = 'app.stillpost';
 const config: ExpoConfig = {
   name: 'Stillpost',
   slug: 'stillpost',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'stillpost',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
