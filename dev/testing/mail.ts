@@ -60,11 +60,12 @@ export const withinList = (name: Intray | 'search') =>
 export const scrollToRow = async (
   name: Intray | 'search',
   rowIndex: number,
+  pauseDurationMs = 500,
 ) => {
   await fireEvent.scroll(screen.getByTestId(`${name}-list`), {
     nativeEvent: {contentOffset: {x: 0, y: rowIndex * ROW_HEIGHT}},
   });
-  await advanceTime(500);
+  await advanceTime(pauseDurationMs);
 };
 
 export const listArchivedIds = (backend: Backend) =>

@@ -10,6 +10,7 @@ import {RefreshControl, StyleSheet} from 'react-native';
 
 import OfflineBar from 'src/components/indicators/OfflineBar';
 import ListCell from 'src/components/messages/ListCell';
+import ListScrollView from 'src/components/messages/ListScrollView';
 import NextPageFooter from 'src/components/messages/NextPageFooter';
 import Screen from 'src/components/ui/Screen';
 import {useDrawDistance} from 'src/hooks/intray/useDrawDistance';
@@ -109,6 +110,7 @@ const IntrayScreen = ({route}: TabScreenProps<keyof typeof TAB_INTRAYS>) => {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         CellRendererComponent={ListCell}
+        renderScrollComponent={ListScrollView}
         drawDistance={drawDistance}
         maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         onEndReached={loadNextPage}
