@@ -14,7 +14,7 @@ const foldNonAscii = (text: string): string =>
 export const foldText = (text: string): string =>
   text.replace(NON_ASCII_PATTERN, foldNonAscii).toLowerCase();
 
-const getSearchText = weakMapMemoize(
+export const getSearchText = weakMapMemoize(
   ({fromName, fromAddress, subject, snippet}: Message) =>
     foldText([fromName, fromAddress, subject, snippet].join(' ')),
 );

@@ -8,6 +8,8 @@ import {selectIsOnline} from 'src/redux/connectionSlice';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectCachedMessages} from 'src/redux/mail/selectors';
 
+import {useSearchTextPreload} from './useSearchTextPreload';
+
 export type SearchScope = 'device' | 'server' | 'gmail';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -29,6 +31,7 @@ export const useSearch = (query: string) => {
   const [matchLimit, setMatchLimit] = useState(INITIAL_MATCH_LIMIT);
   const isOnline = useAppSelector(selectIsOnline);
   const cachedMessages = useAppSelector(selectCachedMessages);
+  useSearchTextPreload(cachedMessages);
 
   // Gmail searches spend quota, so each one is requested explicitly.
   if (gmailQuery !== undefined && gmailQuery !== query) {
