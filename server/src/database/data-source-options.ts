@@ -1,10 +1,11 @@
 import type {ClientBase} from 'pg';
 import type {DataSourceOptions} from 'typeorm';
 
+import {SECOND_MS} from '../common/durations.js';
 import {ENTITIES} from './entities.js';
 import {MIGRATIONS} from './migrations/index.js';
 
-export async function configureConnection(client: ClientBase): Promise<void> {
+async function configureConnection(client: ClientBase): Promise<void> {
   // TypeORM adds its listener after a checkout, and an earlier error event would
   // end the process. The next query on the connection fails instead.
   client.on('error', () => undefined);
@@ -14,6 +15,13 @@ export async function configureConnection(client: ClientBase): Promise<void> {
   await client.query('SET jit = off');
 }
 
+/** Options of node-postgres's pool. Keep-alive probes end a query whose server has vanished. */
+export const POOL_OPTIONS = {
+  onConnect: configureConnection,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND_MS,
+};
+
 export function createDataSourceOptions(
   url: string,
   poolSize?: number,
@@ -22,7 +30,9 @@ export function createDataSourceOptions(
     type: 'postgres',
     url,
     poolSize,
-    extra: {onConnect: configureConnection},
+    // An unanswered attempt would otherwise stop a queue's loop or the scheduler for good.
+    connectTimeoutMS: 10 * SECOND_MS,
+    extra: POOL_OPTIONS,
     entities: ENTITIES,
     migrations: MIGRATIONS,
     synchronize: false,

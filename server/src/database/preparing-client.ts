@@ -12,8 +12,9 @@ export class PreparingClient extends Client {
 
   // oxlint-disable-next-line typescript/no-explicit-any -- The overloads have no common return type.
   override query(...args: unknown[]): any {
-    const [text, values] = args;
-    return typeof text === 'string' &&
+    const [text, values, callback] = args;
+    return !callback &&
+      typeof text === 'string' &&
       Array.isArray(values) &&
       values.length <= MAX_PARAMETER_COUNT
       ? this.runPrepared(text, values)

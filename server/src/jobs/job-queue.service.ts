@@ -23,7 +23,7 @@ import type {JobHandler, JobPayload, Queue} from './queue.js';
 
 /** An insert of this many jobs outdates the planner's statistics. */
 const BULK_JOB_COUNT = 1000;
-/** pg-boss's own pool serves only heartbeats, failures and maintenance. */
+/** pg-boss's own pool serves heartbeats, failures and other infrequent statements. */
 const MAINTENANCE_POOL_SIZE = 2;
 
 /** Ten retries, doubling from 1 s to a cap of 60 s, span about five minutes. */
@@ -59,7 +59,7 @@ export class JobQueue
 
   constructor(
     private readonly config: Config,
-    private readonly dataSource: JobDataSource,
+    private readonly jobDataSource: JobDataSource,
   ) {
     this.boss = new PgBoss({
       connectionString: config.databaseUrl,
@@ -116,7 +116,7 @@ export class JobQueue
       queue.name,
       new QueueWorker(
         this.boss,
-        this.getConnection(),
+        this.createSqlExecutor(),
         queue.name,
         concurrency,
         handler,
@@ -130,7 +130,7 @@ export class JobQueue
     payload: JobPayload,
     {manager, priority}: EnqueueOptions = {},
   ): Promise<void> {
-    const db = this.getConnection(manager);
+    const db = this.createSqlExecutor(manager);
     const {accountId} = payload;
     // Neither statement takes effect when another request inserts the job between them.
     let isEnqueued = false;
@@ -160,7 +160,7 @@ export class JobQueue
       singletonKey: accountId,
       priority,
     }));
-    const db = this.getConnection(manager);
+    const db = this.createSqlExecutor(manager);
     await this.boss.insert(queue.name, jobs, {db});
     if (jobs.length >= BULK_JOB_COUNT) {
       await analyzeJobTable(db);
@@ -172,7 +172,7 @@ export class JobQueue
     manager: EntityManager,
     accountId: string,
   ): Promise<void> {
-    const db = this.getConnection(manager);
+    const db = this.createSqlExecutor(manager);
     for (const {name} of await this.boss.getQueues()) {
       const jobs = await this.boss.findJobs(name, {data: {accountId}, db});
       if (jobs.length > 0) {
@@ -186,13 +186,13 @@ export class JobQueue
   }
 
   /** Runs pg-boss's statements in the transaction of `manager`, or else each on a pooled connection. */
-  private getConnection(manager?: EntityManager): Db {
+  private createSqlExecutor(manager?: EntityManager): Db {
     return {
       executeSql: async (text, values) => {
         if (manager?.queryRunner) {
           return executeSql(manager.queryRunner, text, values);
         }
-        await using queryRunner = this.dataSource.createQueryRunner();
+        await using queryRunner = this.jobDataSource.createQueryRunner();
         return await executeSql(queryRunner, text, values);
       },
     };

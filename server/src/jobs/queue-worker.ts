@@ -23,7 +23,7 @@ const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
  */
 export class QueueWorker {
   private readonly logger = new Logger(QueueWorker.name);
-  private readonly runsByJob = new Map<Job<JobPayload>, Promise<void>>();
+  private readonly runningJobs = new Set<Job<JobPayload>>();
   /** They block their accounts' next jobs until they are deleted. */
   private readonly completedJobs = new Set<Job<JobPayload>>();
   private fetchRequest = Promise.withResolvers<void>();
@@ -41,6 +41,7 @@ export class QueueWorker {
 
   start(): void {
     this.fetchLoop = this.runFetchLoop();
+    this.requestFetch();
     this.timers = [
       setInterval(() => this.requestFetch(), POLL_INTERVAL_MS),
       setInterval(() => this.sendHeartbeats(), HEARTBEAT_INTERVAL_MS),
@@ -51,11 +52,9 @@ export class QueueWorker {
   async stop(): Promise<void> {
     this.isStopping = true;
     this.requestFetch();
-    await withTimeout(async () => {
-      await this.fetchLoop;
-      await Promise.all(this.runsByJob.values());
-      await this.deleteCompletedJobs();
-    }, SHUTDOWN_TIMEOUT_MS).catch(this.logQueueError);
+    await withTimeout(async () => this.fetchLoop, SHUTDOWN_TIMEOUT_MS).catch(
+      this.logQueueError,
+    );
     this.timers.forEach(timer => clearInterval(timer));
   }
 
@@ -65,12 +64,16 @@ export class QueueWorker {
   }
 
   private async runFetchLoop(): Promise<void> {
-    while (!this.isStopping) {
+    while (
+      !this.isStopping ||
+      this.runningJobs.size + this.completedJobs.size > 0
+    ) {
+      await this.fetchRequest.promise;
       this.fetchRequest = Promise.withResolvers();
       const minInterval = setTimeout(MIN_FETCH_INTERVAL_MS);
       await this.deleteCompletedJobs().catch(this.logQueueError);
       await this.fillFreeSlots().catch(this.logQueueError);
-      await Promise.all([minInterval, this.fetchRequest.promise]);
+      await minInterval;
     }
   }
 
@@ -84,10 +87,10 @@ export class QueueWorker {
 
   private async fillFreeSlots(): Promise<void> {
     const batchSize = Math.min(
-      this.concurrency - this.runsByJob.size,
+      this.concurrency - this.runningJobs.size,
       MAX_BATCH_SIZE,
     );
-    if (batchSize === 0) {
+    if (batchSize === 0 || this.isStopping) {
       return;
     }
     const jobs = await this.boss.fetch<JobPayload>(this.queueName, {
@@ -98,14 +101,14 @@ export class QueueWorker {
       this.requestFetch();
     }
     for (const job of jobs) {
-      const run = this.runJob(job)
+      this.runningJobs.add(job);
+      void this.runJob(job)
         .catch(this.logQueueError)
         .finally(() => {
-          this.runsByJob.delete(job);
+          this.runningJobs.delete(job);
           // Also starts the job of the same account that waited for this one.
           this.requestFetch();
         });
-      this.runsByJob.set(job, run);
     }
   }
 
@@ -125,9 +128,9 @@ export class QueueWorker {
   }
 
   private sendHeartbeats(): void {
-    if (this.runsByJob.size > 0) {
+    if (this.runningJobs.size > 0) {
       this.boss
-        .touch(this.queueName, [...this.runsByJob.keys()])
+        .touch(this.queueName, [...this.runningJobs])
         .catch(this.logQueueError);
     }
   }

@@ -1,4 +1,5 @@
 import {Injectable} from '@nestjs/common';
+import {sortBy} from 'es-toolkit';
 import {Any, DataSource, LessThanOrEqual, type Repository} from 'typeorm';
 
 import {JobDataSource} from '../database/job-data-source.js';
@@ -44,8 +45,11 @@ export class PushOutbox {
   }
 
   /** The unsent entries and those created after `windowStart`, oldest first. */
-  listEntries(accountId: string, windowStart: Date): Promise<JoinedEntry[]> {
-    return this.entries
+  async listEntries(
+    accountId: string,
+    windowStart: Date,
+  ): Promise<JoinedEntry[]> {
+    const entries = await this.entries
       .createQueryBuilder('entry')
       .leftJoinAndMapOne(
         'entry.message',
@@ -57,8 +61,9 @@ export class PushOutbox {
       .andWhere('(entry.sentAt IS NULL OR entry.createdAt > :windowStart)', {
         windowStart,
       })
-      .orderBy('entry.id')
       .getMany();
+    // With ORDER BY, a plan that was cached for an empty table reads every account's rows.
+    return sortBy(entries, [entry => Number(entry.id)]);
   }
 
   listDeferredAccounts(): Promise<

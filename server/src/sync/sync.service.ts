@@ -26,7 +26,7 @@ const MAX_HISTORY_AGE_MS = 5 * SECOND_MS;
 export class SyncService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
-    private readonly dataSource: JobDataSource,
+    private readonly jobDataSource: JobDataSource,
     private readonly gmailClientFactory: GmailClientFactory,
     private readonly jobQueue: JobQueue,
     private readonly labelWriterService: LabelWriterService,
@@ -69,7 +69,7 @@ export class SyncService implements OnModuleInit {
   /** Returns undefined when the account has been erased. */
   private async startRun(accountId: string): Promise<SyncRun | undefined> {
     const startedAt = this.clock.now();
-    const [[row]] = await this.dataSource.query<
+    const [[row]] = await this.jobDataSource.query<
       [(Account & {pendingWork: PendingWork})[]]
     >(
       `UPDATE account SET "syncFencingToken" = "syncFencingToken" + 1 WHERE id = $1
@@ -81,7 +81,13 @@ export class SyncService implements OnModuleInit {
     }
     const {pendingWork, ...account} = row;
     const gmail = this.gmailClientFactory.createClient(account);
-    return new SyncRun(this.dataSource, account, pendingWork, gmail, startedAt);
+    return new SyncRun(
+      this.jobDataSource,
+      account,
+      pendingWork,
+      gmail,
+      startedAt,
+    );
   }
 
   /** A slow run reads history again, or it would return mail that the user has trashed meanwhile. */

@@ -1,5 +1,15 @@
+import {once} from 'node:events';
+import {type AddressInfo, createServer} from 'node:net';
 import {DataSource} from 'typeorm';
-import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 
 import {
   type TemporaryDatabase,
@@ -45,6 +55,24 @@ describe('database connections', () => {
     );
 
     expect(onUncaughtException).not.toHaveBeenCalled();
+  });
+
+  it('time out when the server accepts the socket and never responds', async () => {
+    const silentServer = createServer(socket => socket.resume()).listen(
+      0,
+      '127.0.0.1',
+    );
+    onTestFinished(() => void silentServer.close());
+    await once(silentServer, 'listening');
+    const {port} = silentServer.address() as AddressInfo;
+
+    const options = createDataSourceOptions(
+      `postgres://test@127.0.0.1:${port}/test`,
+    );
+
+    await expect(new DataSource(options).initialize()).rejects.toThrow(
+      'timeout',
+    );
   });
 
   it('limit how long a stalled process holds the locks of a transaction', async () => {

@@ -54,6 +54,7 @@ async function startQueue(maxConcurrency?: number) {
       jobQueue.enqueue(queue, {accountId}, {manager}),
     enqueueAll: (accountIds: string[]) =>
       jobQueue.enqueueForAccounts(queue, accountIds),
+    stopWorkers: () => void jobQueue.beforeApplicationShutdown(),
     waitForRun: (index: number) => waitUntil(() => runs[index]),
     listJobs: () =>
       server.dataSource.query<{state: string; hasHeartbeat: boolean}[]>(
@@ -162,6 +163,17 @@ describe('a queue', () => {
     });
 
     expect(rowCount).toBeLessThan(2 * backlogSize);
+  });
+
+  it('deletes a completed job during shutdown without waiting for slower ones', async () => {
+    const queue = await startQueue();
+    await queue.enqueueAll(['first', 'second']);
+    const secondRun = await queue.waitForRun(1);
+
+    queue.stopWorkers();
+    secondRun.resolve();
+
+    await expect.poll(queue.listJobs, {timeout: 5000}).toHaveLength(1);
   });
 
   it('retries a failed job', async () => {
