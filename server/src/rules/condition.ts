@@ -7,6 +7,7 @@ import {
   sanitizeLine,
 } from './normalize-text.js';
 
+/** At most 30, because `compileRules` keeps one bit for each condition of a rule. */
 export const MAX_CONDITION_COUNT = 10;
 const MAX_SUBJECT_LENGTH = 100;
 const MAX_VALUE_LENGTH = 320;

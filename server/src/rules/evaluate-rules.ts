@@ -1,7 +1,10 @@
 import {sumBy} from 'es-toolkit';
 
 import type {Message} from '../messages/message.entity.js';
-import {type Comparison, indexComparisons} from './index-comparisons.js';
+import {
+  type Comparison,
+  createComparisonLookups,
+} from './comparison-lookups.js';
 import type {Rule} from './rule.entity.js';
 
 export const MESSAGE_FACT_COLUMNS = [
@@ -19,7 +22,7 @@ export type MessageFacts = Pick<Message, (typeof MESSAGE_FACT_COLUMNS)[number]>;
 export type RuleCriteria = Pick<Rule, 'matchMode' | 'conditions'>;
 export type OrderedRule = RuleCriteria & Pick<Rule, 'position' | 'enabled'>;
 
-/** Bit `i` of each mask stands for condition `i`. `MAX_CONDITION_COUNT` keeps a mask within 30 bits. */
+/** Bit `i` of each mask stands for condition `i`. */
 interface RuleState<T extends RuleCriteria = RuleCriteria> {
   rule: T;
   /** Null when any one condition suffices. */
@@ -64,7 +67,7 @@ function compileCriteria<T extends RuleCriteria>(
   rules: readonly T[],
 ): (message: MessageFacts) => T | undefined {
   const states = rules.map(createRuleState);
-  const lookups = indexComparisons(states.flatMap(listComparisons));
+  const lookups = createComparisonLookups(states.flatMap(listComparisons));
   return message => {
     for (const state of states) {
       state.trueBits = 0;
@@ -102,6 +105,7 @@ function markTrue({state, bit}: RuleComparison): void {
 }
 
 function isMatch({requiredBits, negatedBits, trueBits}: RuleState): boolean {
+  // XOR inverts the comparisons of the negated conditions.
   const satisfiedBits = trueBits ^ negatedBits;
   return requiredBits === null
     ? satisfiedBits !== 0

@@ -16,16 +16,16 @@ type ComparisonLookup<T> = (
 ) => void;
 
 /** Returns one lookup for each field that `comparisons` read. */
-export function indexComparisons<T extends Comparison>(
+export function createComparisonLookups<T extends Comparison>(
   comparisons: readonly T[],
 ): ComparisonLookup<T>[] {
   return Array.from(
     Map.groupBy(comparisons, ({field}) => field),
-    ([field, fieldComparisons]) => indexField(field, fieldComparisons),
+    ([field, fieldComparisons]) => createFieldLookup(field, fieldComparisons),
   );
 }
 
-function indexField<T extends Comparison>(
+function createFieldLookup<T extends Comparison>(
   field: ConditionField,
   comparisons: T[],
 ): ComparisonLookup<T> {
