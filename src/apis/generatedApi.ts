@@ -666,7 +666,7 @@ export type IntraySummaries = {
   daily: IntraySummary;
   weekly: IntraySummary;
 };
-export type ReleasedMessage = {
+export type ReleasedReference = {
   id: string;
   receivedAt: string;
   unread: boolean;
@@ -674,7 +674,7 @@ export type ReleasedMessage = {
   section: MessageSection;
 };
 export type ReleasedMessages = {
-  items: ReleasedMessage[];
+  items: ReleasedReference[];
 };
 export type MessagePage = {
   items: Message[];

@@ -22,7 +22,7 @@ export const intraySummariesSchema = z
 export type IntraySummariesDto = z.infer<typeof intraySummariesSchema>;
 
 /** What the app needs to count and archive a message that it has not loaded. */
-const releasedMessageSchema = messageSchema
+const releasedReferenceSchema = messageSchema
   .pick({
     id: true,
     receivedAt: true,
@@ -30,10 +30,10 @@ const releasedMessageSchema = messageSchema
     version: true,
     section: true,
   })
-  .meta({id: 'ReleasedMessage'});
-export type ReleasedMessageDto = z.infer<typeof releasedMessageSchema>;
+  .meta({id: 'ReleasedReference'});
+export type ReleasedReferenceDto = z.infer<typeof releasedReferenceSchema>;
 
 export const releasedMessagesSchema = z
-  .object({items: z.array(releasedMessageSchema)})
+  .object({items: z.array(releasedReferenceSchema)})
   .meta({id: 'ReleasedMessages'});
 export type ReleasedMessagesDto = z.infer<typeof releasedMessagesSchema>;

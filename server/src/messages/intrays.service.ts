@@ -10,8 +10,8 @@ import {computeNextRelease} from '../triage/compute-next-release.js';
 import type {
   IntraySummariesDto,
   IntraySummaryDto,
-  ReleasedMessageDto,
   ReleasedMessagesDto,
+  ReleasedReferenceDto,
 } from './intray.dto.js';
 import type {MessageIntray, ScheduledIntray} from './intray.js';
 import {LISTED_MESSAGE} from './list-sections.js';
@@ -68,7 +68,7 @@ export class IntraysService {
     accountId: string,
     intray: ScheduledIntray,
   ): Promise<ReleasedMessagesDto> {
-    const items: ReleasedMessageDto[] = [];
+    const items: ReleasedReferenceDto[] = [];
     // Each query follows an index. It selects the DTO itself, because converting dates in Node would dominate.
     for (const section of ['released', 'earlier'] as const) {
       const sectionItems = await this.dataSource
@@ -86,7 +86,7 @@ export class IntraysService {
         })
         .orderBy('message.receivedAt', 'DESC')
         .limit(MAX_RELEASED_COUNT - items.length)
-        .getRawMany<ReleasedMessageDto>();
+        .getRawMany<ReleasedReferenceDto>();
       items.push(...sectionItems);
     }
     return {items};

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {ReleasedMessage} from 'src/apis/generatedApi';
+import type {ReleasedReference} from 'src/apis/generatedApi';
 import Button from 'src/components/buttons/Button';
 import {formatCount, formatNumber} from 'src/helpers/counts';
 import {spacing} from 'src/theme';
 
 type ArchiveAllOptionsProps = {
-  messages: ReleasedMessage[];
-  onArchive: (messages: ReleasedMessage[]) => void;
+  messages: ReleasedReference[];
+  onArchive: (messages: ReleasedReference[]) => void;
   onCancel: () => void;
 };
 

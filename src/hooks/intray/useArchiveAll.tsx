@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {getErrorMessage} from 'src/apis/apiErrors';
-import type {ReleasedMessage, ScheduledIntray} from 'src/apis/generatedApi';
+import type {ReleasedReference, ScheduledIntray} from 'src/apis/generatedApi';
 import ArchiveAllOptions from 'src/components/messages/ArchiveAllOptions';
 import {useSheet} from 'src/contexts/SheetProvider';
 import {useToast} from 'src/contexts/ToastProvider';
@@ -20,7 +20,7 @@ export const useArchiveAll = (intray: ScheduledIntray) => {
   const {archiveAll} = useMessageActions();
   const [isCollecting, setIsCollecting] = useState(false);
 
-  const archiveReleased = (messages: ReleasedMessage[]) => {
+  const archiveReleased = (messages: ReleasedReference[]) => {
     closeSheet();
     // A refresh may have changed a message while the sheet was open.
     archiveAll(intray, selectStillReleased(store.getState(), intray, messages));

@@ -4,7 +4,7 @@ import {useMemo} from 'react';
 import type {
   Intray,
   Message,
-  ReleasedMessage,
+  ReleasedReference,
   ScheduledIntray,
 } from 'src/apis/generatedApi';
 import type {ToastOptions} from 'src/components/indicators/Toast';
@@ -102,7 +102,7 @@ export const useMessageActions = () => {
     return {
       archiveMessages: (messageIds: string[]) =>
         changeMessages(messageIds, {archived: true}),
-      archiveAll: (intray: ScheduledIntray, messages: ReleasedMessage[]) =>
+      archiveAll: (intray: ScheduledIntray, messages: ReleasedReference[]) =>
         queueWithUndo(
           queueArchiveAll(intray, messages),
           {archived: true},

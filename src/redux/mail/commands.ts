@@ -1,7 +1,13 @@
 import {chunk, groupBy, pick} from 'es-toolkit';
 
-import type {Intray, Message, MessageChanges} from 'src/apis/generatedApi';
+import type {
+  Intray,
+  Message,
+  MessageChanges,
+  ReleasedReference,
+} from 'src/apis/generatedApi';
 
+import type {CountChanges} from './countChanges';
 import type {MessageLookup, UpdateCommand} from './pendingAction';
 
 export type MessageChange =
@@ -10,7 +16,7 @@ export type MessageChange =
 type MessageReference = UpdateCommand['payload']['messages'][number];
 
 /** The limit of POST /messages/batch. */
-export const MAX_BATCH_SIZE = 1000;
+const MAX_BATCH_SIZE = 1000;
 
 /** The fields that each kind of command patches, and that its undo restores. */
 const PATCHED_FIELDS: Record<UpdateCommand['kind'], (keyof Message)[]> = {
@@ -68,6 +74,32 @@ export const createUpdateCommands = ({
   return chunk(references, MAX_BATCH_SIZE).map(messages => ({
     ...predictChange(change, heldUntil),
     payload: {messages, changes: change},
+  }));
+};
+
+/** Archives or restores released mail. The count changes are explicit, because `messages` need not be cached. */
+export const createArchiveAllCommands = (
+  intray: Intray,
+  messages: ReleasedReference[],
+  changes: {archived: boolean},
+): {command: UpdateCommand; countChanges: CountChanges}[] => {
+  const sign = changes.archived ? -1 : 1;
+  return chunk(messages, MAX_BATCH_SIZE).map(batch => ({
+    command: {
+      kind: 'archive',
+      patch: changes,
+      payload: {
+        messages: batch.map(({id, version}) => ({id, version})),
+        changes,
+      },
+    },
+    countChanges: {
+      [intray]: {
+        totalCount: sign * batch.length,
+        heldCount: 0,
+        unreadCount: sign * batch.filter(message => message.unread).length,
+      },
+    },
   }));
 };
 

@@ -1,13 +1,12 @@
-import {chunk} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
-import type {ReleasedMessage, ScheduledIntray} from 'src/apis/generatedApi';
+import type {ReleasedReference, ScheduledIntray} from 'src/apis/generatedApi';
 import {isHeld, listIds} from 'src/helpers/messages';
 import type {AppThunk} from 'src/redux/store';
 
 import {
-  MAX_BATCH_SIZE,
   type MessageChange,
+  createArchiveAllCommands,
   createUndoCommands,
   createUpdateCommands,
 } from './commands';
@@ -79,30 +78,17 @@ export const queueMessageChange =
 export const queueArchiveAll =
   (
     intray: ScheduledIntray,
-    messages: ReleasedMessage[],
+    messages: ReleasedReference[],
   ): AppThunk<() => void> =>
   dispatch => {
-    const queueBatch = (batch: ReleasedMessage[], archived: boolean) => {
-      const sign = archived ? -1 : 1;
-      const counts = {
-        totalCount: sign * batch.length,
-        heldCount: 0,
-        unreadCount: sign * batch.filter(message => message.unread).length,
-      };
-      const command: Command = {
-        kind: 'archive',
-        patch: {archived},
-        payload: {
-          messages: batch.map(({id, version}) => ({id, version})),
-          changes: {archived},
-        },
-      };
-      dispatch(queueCommand(command, {countChanges: {[intray]: counts}}));
-    };
+    const queueChanges = (changes: {archived: boolean}) =>
+      createArchiveAllCommands(intray, messages, changes).forEach(
+        ({command, countChanges}) =>
+          dispatch(queueCommand(command, {countChanges})),
+      );
 
-    const batches = chunk(messages, MAX_BATCH_SIZE);
-    batches.forEach(batch => queueBatch(batch, true));
-    return () => batches.forEach(batch => queueBatch(batch, false));
+    queueChanges({archived: true});
+    return () => queueChanges({archived: false});
   };
 
 export const queueRelease =

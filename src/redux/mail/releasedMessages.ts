@@ -1,6 +1,6 @@
 import {
   type Message,
-  type ReleasedMessage,
+  type ReleasedReference,
   type ScheduledIntray,
   generatedApi,
 } from 'src/apis/generatedApi';
@@ -20,19 +20,16 @@ import {
   selectCachedList,
   selectConfirmedMessages,
 } from './cacheSlice';
-import {
-  selectIntrayMessages,
-  selectMessageLookup,
-  selectPendingMessageIds,
-} from './selectors';
+import {selectPendingActions} from './queueSlice';
+import {selectIntrayMessages, selectMessageLookup} from './selectors';
 
 const {listReleasedMessages} = generatedApi.endpoints;
 
 /** Omits mail that `displayedMessages` shows as held, or that is newer than all of its released mail. */
 const omitLaterArrivals = (
-  messages: ReleasedMessage[],
+  messages: ReleasedReference[],
   displayedMessages: Message[],
-): ReleasedMessage[] => {
+): ReleasedReference[] => {
   const heldIds = new Set(listIds(displayedMessages.filter(isHeld)));
   const [newestMessage] = displayedMessages
     .filter(message => !isHeld(message))
@@ -45,27 +42,39 @@ const omitLaterArrivals = (
   );
 };
 
+/** Maps a message id to the `archived` value of its last pending archive or undo. */
+const selectPendingArchives = (state: RootState) =>
+  new Map(
+    selectPendingActions(state).flatMap(action =>
+      action.kind === 'archive'
+        ? action.payload.messages.map(
+            ({id}) => [id, action.patch.archived] as const,
+          )
+        : [],
+    ),
+  );
+
 /** Returns the current state of those `messages` that are still released in `intray`. */
 export const selectStillReleased = (
   state: RootState,
   intray: ScheduledIntray,
-  messages: ReleasedMessage[],
-): ReleasedMessage[] => {
+  messages: ReleasedReference[],
+): ReleasedReference[] => {
   const getMessage = selectMessageLookup(state);
-  const pendingIds = new Set(selectPendingMessageIds(state));
+  const pendingArchives = selectPendingArchives(state);
   return messages.flatMap(message => {
     const cachedMessage = getMessage(message.id);
     if (cachedMessage) {
       return isReleasedIn(cachedMessage, intray) ? cachedMessage : [];
     }
     // An earlier "Archive all" may still be queued.
-    return pendingIds.has(message.id) ? [] : message;
+    return pendingArchives.get(message.id) ? [] : message;
   });
 };
 
 /** Also updates the cached rows that the response covers, whose `version` may be outdated. */
 const fetchReleasedMessages =
-  (intray: ScheduledIntray): AppThunk<Promise<ReleasedMessage[]>> =>
+  (intray: ScheduledIntray): AppThunk<Promise<ReleasedReference[]>> =>
   async (dispatch, getState) => {
     const revision = selectCacheRevision(getState());
     const {items} = await dispatch(
@@ -84,7 +93,7 @@ const fetchReleasedMessages =
 
 /** Resolves to the released mail of the list as it is displayed now, including its unloaded pages while online. */
 export const collectReleasedMessages =
-  (intray: ScheduledIntray): AppThunk<Promise<ReleasedMessage[]>> =>
+  (intray: ScheduledIntray): AppThunk<Promise<ReleasedReference[]>> =>
   async (dispatch, getState) => {
     const displayedMessages = selectIntrayMessages(getState(), intray);
     if (

@@ -66,6 +66,17 @@ describe('Archive all', () => {
     expect(screen.getByText('160 unread')).toBeOnTheScreen();
   });
 
+  it('offers unloaded pages again while their Undo is queued', async () => {
+    const {backend} = await renderDaily(createMessages(160, RELEASED));
+    backend.setFault('serverError', {route: BATCH_ROUTE});
+    await archiveAll('Archive 160 emails');
+    await pressButton('Undo');
+
+    await pressButton('Archive all');
+
+    expect(await screen.findByText('Archive 160 emails')).toBeOnTheScreen();
+  });
+
   it('sends the current version of loaded and unloaded rows', async () => {
     const {backend} = await renderDaily(createMessages(150, RELEASED));
     backend.state.messages.forEach(message => (message.version = 7));
