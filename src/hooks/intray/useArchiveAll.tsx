@@ -9,7 +9,7 @@ import {useMessageActions} from 'src/hooks/messages/useMessageActions';
 import {useAppStore} from 'src/redux/hooks';
 import {
   collectReleasedMessages,
-  selectStillReleased,
+  selectReleasedReferences,
 } from 'src/redux/mail/releasedMessages';
 import {INTRAY_NAMES} from 'src/theme';
 
@@ -23,7 +23,10 @@ export const useArchiveAll = (intray: ScheduledIntray) => {
   const archiveReleased = (messages: ReleasedReference[]) => {
     closeSheet();
     // A refresh may have changed a message while the sheet was open.
-    archiveAll(intray, selectStillReleased(store.getState(), intray, messages));
+    archiveAll(
+      intray,
+      selectReleasedReferences(store.getState(), intray, messages),
+    );
   };
 
   const openArchiveAllSheet = async () => {

@@ -77,7 +77,7 @@ export const createUpdateCommands = ({
   }));
 };
 
-/** Archives or restores released mail. The count changes are explicit, because `messages` need not be cached. */
+/** Archives or restores `messages`, none of which is held. The count changes are explicit, because they need not be cached. */
 export const createArchiveAllCommands = (
   intray: Intray,
   messages: ReleasedReference[],

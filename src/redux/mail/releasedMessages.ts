@@ -54,21 +54,31 @@ const selectPendingArchives = (state: RootState) =>
     ),
   );
 
+const selectPendingMoveIds = (state: RootState) =>
+  new Set(
+    selectPendingActions(state).flatMap(action =>
+      action.kind === 'move' ? listIds(action.payload.messages) : [],
+    ),
+  );
+
 /** Returns the current state of those `messages` that are still released in `intray`. */
-export const selectStillReleased = (
+export const selectReleasedReferences = (
   state: RootState,
   intray: ScheduledIntray,
   messages: ReleasedReference[],
 ): ReleasedReference[] => {
   const getMessage = selectMessageLookup(state);
   const pendingArchives = selectPendingArchives(state);
+  const pendingMoveIds = selectPendingMoveIds(state);
   return messages.flatMap(message => {
     const cachedMessage = getMessage(message.id);
     if (cachedMessage) {
       return isReleasedIn(cachedMessage, intray) ? cachedMessage : [];
     }
-    // An earlier "Archive all" may still be queued.
-    return pendingArchives.get(message.id) ? [] : message;
+    // The server has not seen the queued actions, and only cached rows reflect them.
+    return pendingArchives.get(message.id) || pendingMoveIds.has(message.id)
+      ? []
+      : message;
   });
 };
 
@@ -81,6 +91,7 @@ const fetchReleasedMessages =
       runQuery(listReleasedMessages.initiate({intray}, UNCACHED)),
     );
     const cachedMessages = selectConfirmedMessages(getState());
+    // The response lists only mail of `intray` that is neither archived nor held.
     const messages = items.flatMap(item => {
       const message = cachedMessages[item.id];
       return message
@@ -105,7 +116,7 @@ export const collectReleasedMessages =
 
     const messages = await dispatch(fetchReleasedMessages(intray));
     return omitLaterArrivals(
-      selectStillReleased(getState(), intray, messages),
+      selectReleasedReferences(getState(), intray, messages),
       displayedMessages,
     );
   };

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {
   createHeldFields,
@@ -9,11 +9,13 @@ import {openTab, pressButton} from 'dev/testing/interactions';
 import {
   BATCH_ROUTE,
   POLL_DURATION_MS,
+  UPDATE_ROUTE,
   listArchivedIds,
   renderMail,
 } from 'dev/testing/mail';
 import {advanceTime} from 'dev/testing/renderApp';
 import type {Message} from 'src/apis/generatedApi';
+import {queueMessageChange} from 'src/redux/mail/queueThunks';
 
 const RELEASED = {
   intray: 'daily',
@@ -75,6 +77,23 @@ describe('Archive all', () => {
     await pressButton('Archive all');
 
     expect(await screen.findByText('Archive 160 emails')).toBeOnTheScreen();
+  });
+
+  it('leaves an uncached message whose move is queued', async () => {
+    const {backend, getStore} = await renderDaily(
+      createMessages(150, RELEASED),
+    );
+    backend.setFault('serverError', {route: UPDATE_ROUTE});
+    await act(
+      () =>
+        void getStore().dispatch(
+          queueMessageChange(['message-140'], {intray: 'now'}),
+        ),
+    );
+
+    await pressButton('Archive all');
+
+    expect(await screen.findByText('Archive 149 emails')).toBeOnTheScreen();
   });
 
   it('sends the current version of loaded and unloaded rows', async () => {
