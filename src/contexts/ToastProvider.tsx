@@ -2,7 +2,6 @@ import {NavigationContext} from '@react-navigation/native';
 import {
   type PropsWithChildren,
   createContext,
-  startTransition,
   useCallback,
   useContext,
   useEffect,
@@ -66,11 +65,7 @@ const ToastProvider = ({children}: PropsWithChildren) => {
   const [insets, setInsets] = useState<BottomInset[]>([]);
 
   const controls = useMemo<ToastControls>(
-    () => ({
-      // The change that a toast reports commits first.
-      showToast: options => startTransition(() => setToast(options)),
-      hideToast: () => setToast(null),
-    }),
+    () => ({showToast: setToast, hideToast: () => setToast(null)}),
     [],
   );
 
