@@ -17,11 +17,11 @@ type TabBarButtonProps = BottomTabBarButtonProps & {
 const TabBarButton = ({tabName, ...pressableProps}: TabBarButtonProps) => {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const unreadCount = useTabUnreadCount(tabName);
-  const isTabMountedRef = useRef(navigation.isFocused());
+  const hasPreloadedRef = useRef(navigation.isFocused());
 
   const preloadTab = () => {
-    if (isTabMountedRef.current) return;
-    isTabMountedRef.current = true;
+    if (hasPreloadedRef.current) return;
+    hasPreloadedRef.current = true;
     navigation.preload(tabName);
   };
 

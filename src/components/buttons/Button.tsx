@@ -13,6 +13,8 @@ import {
   useTheme,
 } from 'src/theme';
 
+export const BUTTON_HEIGHT = 52;
+
 type ButtonVariant =
   | 'primary'
   | 'secondary'
@@ -104,7 +106,11 @@ const Button = ({
 export default Button;
 
 const styles = StyleSheet.create({
-  button: {justifyContent: 'center', minHeight: 52, borderRadius: radii.button},
+  button: {
+    justifyContent: 'center',
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: radii.button,
+  },
   small: {minHeight: MIN_TARGET_SIZE, borderRadius: radii.input},
   disabled: {opacity: 0.4},
   content: {

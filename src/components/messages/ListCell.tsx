@@ -16,8 +16,13 @@ const ListCell = ({onLayout, ...viewProps}: ComponentProps<typeof View>) => {
     };
   }, [onLayout]);
 
+  // Not collapsable, so that a row and its swipe panels fade out as one view.
   return (
-    <View {...viewProps} onLayout={event => handlerRef.current?.(event)} />
+    <View
+      {...viewProps}
+      collapsable={false}
+      onLayout={event => handlerRef.current?.(event)}
+    />
   );
 };
 

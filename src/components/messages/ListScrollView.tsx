@@ -1,7 +1,7 @@
-import {useRef} from 'react';
+import {type ComponentPropsWithRef, useRef} from 'react';
 import {ScrollView, type ScrollViewProps} from 'react-native';
 
-/** About one screen in one scroll event, which is faster than a fling. */
+/** About one screen in one scroll event. A fling reaches it only while the JavaScript thread lags. */
 const MIN_JUMP_DISTANCE = 800;
 /** FlashList uses the median of the last five velocities. */
 const STATIONARY_EVENT_COUNT = 2;
@@ -11,7 +11,10 @@ const STATIONARY_EVENT_COUNT = 2;
  * of the scroll bar. FlashList would otherwise extrapolate the jumps, and mount
  * every row up to the predicted offset.
  */
-const ListScrollView = ({onScroll, ...scrollViewProps}: ScrollViewProps) => {
+const ListScrollView = ({
+  onScroll,
+  ...scrollViewProps
+}: ComponentPropsWithRef<typeof ScrollView>) => {
   const offsetRef = useRef(0);
 
   const handleScroll: ScrollViewProps['onScroll'] = event => {
@@ -28,6 +31,7 @@ const ListScrollView = ({onScroll, ...scrollViewProps}: ScrollViewProps) => {
 
   return (
     <ScrollView
+      // The default of Animated.ScrollView, which this component replaces.
       scrollEventThrottle={1}
       {...scrollViewProps}
       onScroll={handleScroll}

@@ -13,7 +13,7 @@ import {useSearchTextPreload} from './useSearchTextPreload';
 export type SearchScope = 'device' | 'server' | 'gmail';
 
 const DEBOUNCE_DELAY_MS = 150;
-/** One screen of rows. The limit doubles whenever the list nears its end. */
+/** One screen of rows. The limit doubles whenever the list nears its end, until the field is cleared. */
 const INITIAL_MATCH_LIMIT = 10;
 
 const createMessageQuery = (

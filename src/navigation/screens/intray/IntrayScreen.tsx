@@ -35,8 +35,8 @@ import SelectionHeader from './SelectionHeader';
 import {type ListItem, buildListItems, isHeaderItem} from './listItems';
 
 /**
- * A steady scroll needs one spare row, beside the top header. FlashList would keep
- * dozens after a long jump, and remounts spare rows when a removal is animated.
+ * The pool holds one message row and the top section header. FlashList would keep
+ * dozens after a long jump, and remounts pooled rows when a removal is animated.
  */
 const MAX_RECYCLED_ROW_COUNT = 2;
 

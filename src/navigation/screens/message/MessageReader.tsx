@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 
 import {getErrorCode} from 'src/apis/apiErrors';
 import {isMissingMessageCode} from 'src/apis/readingApi';
+import {BUTTON_HEIGHT} from 'src/components/buttons/Button';
 import IconButton from 'src/components/buttons/IconButton';
 import SkeletonRows from 'src/components/indicators/SkeletonRows';
 import DeferredContent from 'src/components/ui/DeferredContent';
@@ -61,9 +63,11 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
       footer={
         message &&
         !isDeleted && (
-          <DeferredContent>
-            <MessageActionBar message={message} />
-          </DeferredContent>
+          <View style={styles.footer}>
+            <DeferredContent>
+              <MessageActionBar message={message} />
+            </DeferredContent>
+          </View>
         )
       }>
       {message && (
@@ -103,3 +107,7 @@ const MessageReader = ({messageId}: MessageReaderProps) => {
 };
 
 export default MessageReader;
+
+const styles = StyleSheet.create({
+  footer: {minHeight: BUTTON_HEIGHT},
+});
