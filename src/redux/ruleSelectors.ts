@@ -1,19 +1,13 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {keyBy} from 'es-toolkit';
 
 import {type Rule, generatedApi} from 'src/apis/generatedApi';
-import {hasSameItems} from 'src/helpers/arrays';
 import {listIds} from 'src/helpers/messages';
 
+import {STABLE_LIST_OPTIONS} from './stableListOptions';
 import type {RootState} from './store';
 
 const NO_RULES: Rule[] = [];
-
-/** Keeps a list's identity when a rule changes in another respect. */
-const STABLE_LIST_OPTIONS = {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: hasSameItems},
-};
 
 const selectRulesQuery = generatedApi.endpoints.listRules.select();
 

@@ -1,11 +1,11 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {difference, union} from 'es-toolkit';
 
-import {hasSameItems} from 'src/helpers/arrays';
 import {compareNewestFirst, listIds} from 'src/helpers/messages';
 import {selectIsOnline} from 'src/redux/connectionSlice';
 import {selectIntrayMessages} from 'src/redux/mail/selectors';
 import {selectSessionToken, signedOut} from 'src/redux/sessionSlice';
+import {STABLE_LIST_OPTIONS} from 'src/redux/stableListOptions';
 import type {AppStartListening, RootState} from 'src/redux/store';
 
 import {downloadBody} from './bodyThunks';
@@ -29,7 +29,7 @@ const selectOfflineMessageIds = createSelector(
       openedIds,
     );
   },
-  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: hasSameItems}},
+  STABLE_LIST_OPTIONS,
 );
 
 const selectCanDownload = (state: RootState) =>

@@ -1,7 +1,6 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 
 import type {Intray, Message} from 'src/apis/generatedApi';
-import {hasSameItems} from 'src/helpers/arrays';
 import {
   compareNewestFirst,
   isListedIn,
@@ -9,6 +8,7 @@ import {
   sortInListOrder,
 } from 'src/helpers/messages';
 import {selectAccount} from 'src/redux/accountSlice';
+import {STABLE_LIST_OPTIONS} from 'src/redux/stableListOptions';
 import type {RootState} from 'src/redux/store';
 
 import {
@@ -107,7 +107,7 @@ const createListSelector = (intray: Intray) => {
       return hasSectionChange ? sortInListOrder(rows) : rows;
     },
     // A change in one intray must not re-render the lists of the others.
-    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: hasSameItems}},
+    STABLE_LIST_OPTIONS,
   );
 };
 
