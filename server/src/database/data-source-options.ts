@@ -15,7 +15,7 @@ async function configureConnection(client: ClientBase): Promise<void> {
   await client.query('SET jit = off');
 }
 
-/** Options of node-postgres's pool. Keep-alive probes end a query whose server has vanished. */
+/** Options of node-postgres's pool. Keep-alive probes end a query whose server is unreachable. */
 export const POOL_OPTIONS = {
   onConnect: configureConnection,
   keepAlive: true,
@@ -30,7 +30,7 @@ export function createDataSourceOptions(
     type: 'postgres',
     url,
     poolSize,
-    // An unanswered attempt would otherwise stop a queue's loop or the scheduler for good.
+    // Without a timeout, a connection attempt can block a fetch loop or the scheduler indefinitely.
     connectTimeoutMS: 10 * SECOND_MS,
     extra: POOL_OPTIONS,
     entities: ENTITIES,

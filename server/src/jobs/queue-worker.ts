@@ -24,7 +24,7 @@ const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
 export class QueueWorker {
   private readonly logger = new Logger(QueueWorker.name);
   private readonly runningJobs = new Set<Job<JobPayload>>();
-  /** They block their accounts' next jobs until they are deleted. */
+  /** Completed jobs block their accounts' next jobs until they are deleted. */
   private readonly completedJobs = new Set<Job<JobPayload>>();
   private fetchRequest = Promise.withResolvers<void>();
   private fetchLoop?: Promise<void>;

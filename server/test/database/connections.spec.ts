@@ -58,13 +58,13 @@ describe('database connections', () => {
   });
 
   it('time out when the server accepts the socket and never responds', async () => {
-    const silentServer = createServer(socket => socket.resume()).listen(
+    const unresponsiveServer = createServer(socket => socket.resume()).listen(
       0,
       '127.0.0.1',
     );
-    onTestFinished(() => void silentServer.close());
-    await once(silentServer, 'listening');
-    const {port} = silentServer.address() as AddressInfo;
+    onTestFinished(() => void unresponsiveServer.close());
+    await once(unresponsiveServer, 'listening');
+    const {port} = unresponsiveServer.address() as AddressInfo;
 
     const options = createDataSourceOptions(
       `postgres://test@127.0.0.1:${port}/test`,
