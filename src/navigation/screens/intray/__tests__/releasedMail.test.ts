@@ -8,6 +8,7 @@ import {
 import {openTab, pressButton} from 'dev/testing/interactions';
 import {
   BATCH_ROUTE,
+  LIST_ROUTE,
   POLL_DURATION_MS,
   UPDATE_ROUTE,
   listArchivedIds,
@@ -71,6 +72,8 @@ describe('Archive all', () => {
   it('offers unloaded pages again while their Undo is queued', async () => {
     const {backend} = await renderDaily(createMessages(160, RELEASED));
     backend.setFault('serverError', {route: BATCH_ROUTE});
+    // The emptied list would otherwise load and cache its next page.
+    backend.setFault('serverError', {route: LIST_ROUTE});
     await archiveAll('Archive 160 emails');
     await pressButton('Undo');
 
